@@ -1,0 +1,1 @@
+export const CREATE_QR_CODES = 'CREATE TABLE qr_codes (id TEXT PRIMARY KEY) STRICT;';

@@ -1,0 +1,1 @@
+export const CREATE_BLOG_POSTS = 'CREATE TABLE blog_posts (id TEXT PRIMARY KEY) STRICT;';
