@@ -1,0 +1,14 @@
+import type { WordList } from '../../wrappers/hostIndex';
+
+/** Query keys, matched without regard to case. A trailing "*" matches any key with that prefix. */
+export type KeyList = WordList;
+
+export type SiteRule = {
+  /** `example.com` matches that host and `www.example.com`; `*.example.com` adds every subdomain. */
+  hosts: WordList;
+  /** Limits the rule to matching paths, for keys that select content elsewhere on the site. */
+  path?: RegExp;
+  keys: KeyList;
+  /** A tracker inside the path. `pattern` is global, and `name` is reported as its key. */
+  pathTracker?: { name: string; pattern: RegExp };
+};
