@@ -1,0 +1,60 @@
+import type { Warning } from '../types';
+import type { ParsedUrl } from '../url';
+import { createWarning } from './createWarning';
+import { formatSiteText } from './formatSiteText';
+import { decodeHostname, isIpHostname, splitHostname } from './hostname';
+
+/** The large TLDs with the highest phishing rates in Interisle's Phishing Landscape 2025. */
+const HIGH_ABUSE_TLDS = ['bond', 'cfd', 'icu', 'lol', 'pro', 'sbs', 'top', 'vip', 'xin'];
+const FILE_EXTENSION_TLDS = ['mov', 'zip'];
+
+/** Returns the warnings about the form of one web URL's authority. */
+export function getAddressWarnings(url: ParsedUrl): Warning[] {
+  return [
+    findUserinfoWarning(url),
+    findIpHostWarning(url),
+    findPunycodeWarning(url),
+    findSuspiciousTldWarning(url),
+  ].filter((warning) => warning !== null);
+}
+
+function findUserinfoWarning({ username, password, hostname }: ParsedUrl): Warning | null {
+  if (username === '' && password === '') return null;
+  // The message omits the userinfo, which can be a real password.
+  const host = formatSiteText(hostname);
+  return createWarning('USERINFO', `The part before “@” isn’t the site. It goes to ${host}.`, host);
+}
+
+function findIpHostWarning({ hostname }: ParsedUrl): Warning | null {
+  if (!isIpHostname(hostname)) return null;
+  return createWarning('IP_HOST', `${hostname} doesn’t tell you who runs the site.`, hostname);
+}
+
+function findPunycodeWarning({ hostname }: ParsedUrl): Warning | null {
+  if (!hostname.includes('xn--')) return null;
+  const encodedHost = formatSiteText(splitHostname(hostname).join('.'));
+  const decodedHost = formatSiteText(decodeHostname(hostname));
+  const spellings =
+    decodedHost === encodedHost
+      ? `${encodedHost} is written in a code for international letters.`
+      : `${decodedHost} is also written ${encodedHost}.`;
+  return createWarning(
+    'PUNYCODE',
+    `${spellings} Check that it’s the name you expect.`,
+    decodedHost,
+  );
+}
+
+function findSuspiciousTldWarning({ hostname }: ParsedUrl): Warning | null {
+  const tld = splitHostname(hostname).at(-1) ?? '';
+  const ending = `.${tld}`;
+  if (HIGH_ABUSE_TLDS.includes(tld)) {
+    const message = `Addresses ending in ${ending} are used for scams more often than most.`;
+    return createWarning('SUSPICIOUS_TLD', message, ending);
+  }
+  if (FILE_EXTENSION_TLDS.includes(tld)) {
+    const message = `The ending ${ending} makes this website look like a file.`;
+    return createWarning('SUSPICIOUS_TLD', message, ending);
+  }
+  return null;
+}

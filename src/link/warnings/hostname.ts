@@ -1,0 +1,33 @@
+import { toUnicode } from 'punycode/';
+
+/** RFC 1035, section 2.3.4. */
+const MAX_LABEL_LENGTH = 63;
+
+/** @example splitHostname('www.example.org.') // ['www', 'example', 'org'] */
+export function splitHostname(hostname: string): string[] {
+  return hostname.split('.').filter((label) => label !== '');
+}
+
+/** Expects the `hostname` of a parsed web URL, in which every IP spelling is already canonical. */
+export function isIpHostname(hostname: string): boolean {
+  return hostname.startsWith('[') || /^\d+\.\d+\.\d+\.\d+$/.test(hostname);
+}
+
+/**
+ * Returns the spelling that a reader sees. A label that is not valid Punycode stays as it is.
+ *
+ * @example decodeHostname('xn--bcher-kva.example') // 'bücher.example'
+ */
+export function decodeHostname(hostname: string): string {
+  return splitHostname(hostname).map(decodeLabel).join('.');
+}
+
+function decodeLabel(label: string): string {
+  // Decoding takes quadratic time, and a longer label cannot exist in the DNS.
+  if (!label.startsWith('xn--') || label.length > MAX_LABEL_LENGTH) return label;
+  try {
+    return toUnicode(label);
+  } catch {
+    return label;
+  }
+}
