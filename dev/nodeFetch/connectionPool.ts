@@ -30,14 +30,15 @@ export function createConnectionPool({ resolveEndpoint, extraCaCertificate }: Co
   });
 
   function startRequest(request: HttpRequest, signal: AbortSignal): ClientRequest {
-    const url = new URL(request.origin + request.target);
+    const url = new URL(request.url);
     const { hostname, port } = urlToHttpOptions(url);
     const clientRequest = http.request({
       ...(resolveEndpoint?.(url) ?? { host: hostname, port: port ?? getDefaultPort(url) }),
       protocol: url.protocol,
       agent: url.protocol === 'https:' ? httpsAgent : httpAgent,
       method: request.method,
-      path: request.target,
+      // `pathname + search` would drop the "?" of an empty query.
+      path: request.url.slice(url.origin.length),
       headers: { Host: url.host, 'Accept-Encoding': 'gzip, deflate, br', ...request.headers },
       maxHeaderSize: MAX_HEADER_BYTE_COUNT,
       signal,
