@@ -1,0 +1,21 @@
+import type { ComponentType } from 'react';
+import type { QRCodeProps } from 'react-native-qrcode-svg';
+
+type Encoder = {
+  QRCode: ComponentType<QRCodeProps>;
+  /** `create` of the `qrcode` package, which `QRCode` encodes with. */
+  createSymbol(
+    content: string,
+    options: { errorCorrectionLevel: QRCodeProps['ecl']; maskPattern: number },
+  ): { modules: { size: number } };
+};
+
+/** Metro evaluates a module at its first `require`, so the encoder costs nothing at start-up. */
+export function loadEncoder(): Encoder {
+  /* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate at start-up. */
+  return {
+    QRCode: require('react-native-qrcode-svg').default,
+    createSymbol: require('qrcode').create,
+  };
+  /* eslint-enable @typescript-eslint/no-require-imports */
+}
