@@ -8,6 +8,13 @@ export function parseUrl(text: string, baseUrl?: string): ParsedUrl | null {
   return URL.parse(text, baseUrl);
 }
 
+/** Parses an absolute URL that the caller has already validated. */
+export function requireUrl(text: string): ParsedUrl {
+  const url = parseUrl(text);
+  if (!url) throw new TypeError(`Expected an absolute URL, but text is "${text}".`);
+  return url;
+}
+
 export function isWebUrl(url: ParsedUrl): boolean {
   return url.protocol === 'https:' || url.protocol === 'http:';
 }
@@ -26,4 +33,14 @@ export function getRegistrableDomain(hostname: string): string {
     getDomain(relativeHostname, { allowPrivateDomains: true, extractHostname: false }) ??
     relativeHostname
   );
+}
+
+export function isSameSite(left: ParsedUrl, right: ParsedUrl): boolean {
+  return getRegistrableDomain(left.hostname) === getRegistrableDomain(right.hostname);
+}
+
+/** In a serialised URL, the first "#" always starts the fragment. */
+export function removeFragment(href: string): string {
+  const fragmentIndex = href.indexOf('#');
+  return fragmentIndex === -1 ? href : href.slice(0, fragmentIndex);
 }

@@ -1,0 +1,88 @@
+import { findLoneTailEnd, findTailEnd } from './findTailEnd';
+import {
+  HOST_AND_PORT,
+  REST_OF_AUTHORITY,
+  SCHEME_SEPARATOR,
+  TEXT_AFTER_HOST,
+  USERINFO,
+  WEB_SCHEME_SUFFIX,
+  WORD,
+} from './linkPatterns';
+import { parseWebAddress } from './parseWebAddress';
+import { refangLink } from './refangLink';
+
+export type FoundLink = { url: string; start: number; end: number };
+
+/** The start of a possible link: `scheme` is normalised, and empty if the text has none. */
+type LinkHead = { start: number; scheme: string; authority: string; authorityEnd: number };
+
+// Schemes without "//" whose content can look like a web link. Code can contain spaces.
+const OPAQUE_LINK =
+  /(?:javascript|vbscript|data):\S.*|(?:mailto|tel|sms|sip|xmpp|intent|blob|view-source|magnet):\S+/iy;
+const NON_SPACE_RUN = /\S*/y;
+const POSSIBLE_HOST = /[.:。．｡]|dot|^localhost$/i;
+
+/** Returns the http and https links in `text`, which has no invisible characters, in order. */
+export function findLinks(text: string): FoundLink[] {
+  const hasOneWord = !/\s/.test(text);
+  const links: FoundLink[] = [];
+
+  WORD.lastIndex = 0;
+  for (let word = WORD.exec(text); word; word = WORD.exec(text)) {
+    const head = readHead(text, word[0], word.index);
+    if (typeof head === 'number') {
+      WORD.lastIndex = head;
+      continue;
+    }
+
+    const { start, scheme, authority, authorityEnd } = head;
+    const end =
+      hasOneWord && start === 0
+        ? findLoneTailEnd(text, authorityEnd)
+        : findTailEnd(text, authorityEnd, text.charAt(start - 1));
+    const url = parseWebAddress(scheme + refangLink(authority, text.slice(authorityEnd, end)));
+    if (url) links.push({ url, start, end });
+    WORD.lastIndex = end;
+  }
+  return links;
+}
+
+/** Returns the link that begins in `word`, or else the index at which the search continues. */
+function readHead(text: string, word: string, wordStart: number): LinkHead | number {
+  const wordEnd = wordStart + word.length;
+
+  const separator = matchAt(SCHEME_SEPARATOR, text, wordEnd);
+  if (separator) {
+    const webScheme = WEB_SCHEME_SUFFIX.exec(word);
+    if (!webScheme) return wordEnd + matchAt(NON_SPACE_RUN, text, wordEnd).length;
+    const authorityStart = wordEnd + separator.length;
+    const authority = readAuthority(text, authorityStart);
+    return {
+      start: wordStart + webScheme.index,
+      scheme: webScheme[1] ? 'https://' : 'http://',
+      authority,
+      authorityEnd: authorityStart + authority.length,
+    };
+  }
+
+  const opaqueLink = matchAt(OPAQUE_LINK, text, wordStart);
+  if (opaqueLink) return wordStart + opaqueLink.length;
+
+  const authority = word + matchAt(REST_OF_AUTHORITY, text, wordEnd);
+  const authorityEnd = wordStart + authority.length;
+  if (!POSSIBLE_HOST.test(authority)) return authorityEnd;
+  return { start: wordStart, scheme: '', authority, authorityEnd };
+}
+
+function readAuthority(text: string, start: number): string {
+  const userinfo = matchAt(USERINFO, text, start);
+  const host = matchAt(HOST_AND_PORT, text, start + userinfo.length);
+  const textAfterHost = TEXT_AFTER_HOST.exec(host)?.[1] ?? '';
+  return userinfo + host.slice(0, host.length - textAfterHost.length);
+}
+
+/** Returns the text that the sticky `pattern` matches at `index`, or an empty string. */
+function matchAt(pattern: RegExp, text: string, index: number): string {
+  pattern.lastIndex = index;
+  return pattern.exec(text)?.[0] ?? '';
+}
