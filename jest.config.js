@@ -4,12 +4,14 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 // Jest 29 loads CommonJS only, so Babel converts the packages that ship only ES modules.
 const ES_MODULE_PACKAGES = [
   '@exodus/bytes',
+  'cookie',
   'dom-serializer',
   'domelementtype',
   'domhandler',
   'domutils',
   'entities',
   'htmlparser2',
+  'light-my-request',
   'lucide-react-native',
   'marked',
 ];
