@@ -1,13 +1,10 @@
 import { createHostLookup } from '../wrappers/hostIndex';
 import { getRawKey, joinQuery, type QueryPair, type RawUrl } from '../wrappers/rawUrl';
-import { getKeyMatcher } from './keyMatcher';
+import { isSubscriptionPage } from './isSubscriptionPage';
+import { getPairMatcher } from './pairMatcher';
 import { GENERAL_KEYS, RECIPIENT_KEYS } from './rules/generalTrackers';
 import { SITE_RULES } from './rules/siteRules';
 import type { SiteRule } from './rules/types';
-
-// Pages that identify the subscriber by a mail tracker: unsubscribe, preferences and web view.
-const SUBSCRIPTION_PAGE_PATTERN =
-  /unsub|opt[-_]?(?:out|in\b)|preference|subscription|web[-_]?view|abmeld|abbestell|desabonn|desinscri|darse-de-baja|descadastr|afmeld/i;
 
 const findSiteRules = createHostLookup(SITE_RULES);
 
@@ -18,44 +15,46 @@ export function removeTrackers(
 ): { cleanedUrl: string; removedParams: string[] } {
   const siteRules = findSiteRules(url.host);
   const { path, removedNames } = removePathTrackers(url.path, siteRules);
-  const trackerPairs = findTrackerPairs({ ...url, path }, pairs, siteRules);
+  const keptPairs = getKeptPairs({ ...url, path }, pairs, siteRules);
 
-  const search =
-    trackerPairs.size === 0
-      ? url.search
-      : joinQuery(pairs.filter((pair) => !trackerPairs.has(pair)));
-  for (const pair of trackerPairs) removedNames.add(getRawKey(pair.text));
-  return { cleanedUrl: url.prefix + path + search + url.hash, removedParams: [...removedNames] };
+  const keptPairSet = new Set(keptPairs);
+  const removedKeys = pairs
+    .filter((pair) => !keptPairSet.has(pair))
+    .map((pair) => getRawKey(pair.text));
+  const search = removedKeys.length === 0 ? url.search : joinQuery(keptPairs);
+  return {
+    cleanedUrl: url.prefix + path + search + url.hash,
+    removedParams: [...new Set([...removedNames, ...removedKeys])],
+  };
 }
 
 function removePathTrackers(originalPath: string, siteRules: SiteRule[]) {
   let path = originalPath;
-  const removedNames = new Set<string>();
+  const removedNames: string[] = [];
   for (const { pathTracker } of siteRules) {
     if (pathTracker && path.search(pathTracker.pattern) !== -1) {
       path = path.replace(pathTracker.pattern, '') || '/';
-      removedNames.add(pathTracker.name);
+      removedNames.push(pathTracker.name);
     }
   }
   return { path, removedNames };
 }
 
-function findTrackerPairs(url: RawUrl, pairs: QueryPair[], siteRules: SiteRule[]): Set<QueryPair> {
-  const isRecipientKey = getKeyMatcher(RECIPIENT_KEYS);
-  const matchers = [getKeyMatcher(GENERAL_KEYS), isRecipientKey];
-  for (const rule of siteRules) {
-    if (rule.path?.test(url.path) ?? true) matchers.push(getKeyMatcher(rule.keys));
-  }
-  const trackerPairs = new Set(
-    pairs.filter((pair) => matchers.some((matcher) => matcher(pair.key))),
-  );
+function getKeptPairs(url: RawUrl, pairs: QueryPair[], siteRules: SiteRule[]): QueryPair[] {
+  const remainingPairs = omitPairs(pairs, GENERAL_KEYS);
 
-  const recipientPairs = [...trackerPairs].filter((pair) => isRecipientKey(pair.key));
-  if (recipientPairs.length > 0) {
-    const contentQuery = joinQuery(pairs.filter((pair) => !trackerPairs.has(pair)));
-    if (SUBSCRIPTION_PAGE_PATTERN.test(url.host + url.path + contentQuery + url.hash)) {
-      for (const pair of recipientPairs) trackerPairs.delete(pair);
-    }
+  let contentPairs = omitPairs(remainingPairs, RECIPIENT_KEYS);
+  for (const rule of siteRules) {
+    if (!rule.path || rule.path.test(url.path)) contentPairs = omitPairs(contentPairs, rule.keys);
   }
-  return trackerPairs;
+
+  // A subscription page may find its subscriber by a recipient key or by one of the site's keys.
+  const needsRemainingPairs =
+    contentPairs.length < remainingPairs.length && isSubscriptionPage(url, contentPairs);
+  return needsRemainingPairs ? remainingPairs : contentPairs;
+}
+
+function omitPairs(pairs: QueryPair[], keyList: string): QueryPair[] {
+  const isListed = getPairMatcher(keyList);
+  return pairs.filter((pair) => !isListed(pair));
 }

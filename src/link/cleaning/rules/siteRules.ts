@@ -1,10 +1,14 @@
+import { MEDIA_RULES } from './mediaRules';
+import { NEWS_RULES } from './newsRules';
+import { SEARCH_RULES } from './searchRules';
+import { SHOPPING_RULES } from './shoppingRules';
+import { SOCIAL_RULES } from './socialRules';
 import type { SiteRule } from './types';
 
 export const SITE_RULES: SiteRule[] = [
-  { hosts: '*.youtube.com youtu.be', keys: 'si feature pp' },
-  {
-    hosts: 'amazon.com amazon.de',
-    keys: 'qid sr',
-    pathTracker: { name: 'ref', pattern: /\/ref=[^/]*/g },
-  },
+  ...MEDIA_RULES,
+  ...NEWS_RULES,
+  ...SEARCH_RULES,
+  ...SHOPPING_RULES,
+  ...SOCIAL_RULES,
 ];

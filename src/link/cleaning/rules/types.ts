@@ -1,6 +1,9 @@
 import type { WordList } from '../../wrappers/hostIndex';
 
-/** Query keys, matched without regard to case. A trailing "*" matches any key with that prefix. */
+/**
+ * Query keys, matched without regard to case. `utm_*` matches every key with that prefix, and
+ * `ie=UTF8` matches the key only with that value.
+ */
 export type KeyList = WordList;
 
 export type SiteRule = {
