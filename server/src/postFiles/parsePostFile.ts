@@ -17,7 +17,7 @@ export function parsePostFile(fileName: string, bytes: Uint8Array): SourcePost {
   if (!slug) {
     throw new Error('file name must be lower-case letters, digits and hyphens, followed by .md');
   }
-  const { yamlText, bodyMarkdown } = splitFrontMatter(decodeText(bytes));
+  const { yamlText, bodyMarkdown } = splitFrontMatter(normalizeText(decodeText(bytes)));
 
   const frontMatter = frontMatterSchema.safeParse(parseYaml(yamlText));
   if (!frontMatter.success) {
@@ -30,14 +30,25 @@ export function parsePostFile(fileName: string, bytes: Uint8Array): SourcePost {
   return { id: slug, slug, ...frontMatter.data, bodyMarkdown };
 }
 
-/** Drops a BOM and normalises line endings and accents, so that an editor's habits are no edit. */
+/** Decodes UTF-8, dropping a BOM. */
 function decodeText(bytes: Uint8Array): string {
   try {
-    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-    return text.replace(/\r\n?/g, '\n').normalize('NFC');
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (error) {
     throw new Error('encoding must be UTF-8', { cause: error });
   }
+}
+
+/**
+ * Removes differences that an editor does not show, so that they neither break the syntax nor count
+ * as an edit. Two trailing spaces stay, because they are a line break in Markdown.
+ */
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n')
+    .replaceAll('\u00a0', ' ')
+    .replace(/(?<![ \t])[ \t]$/gm, '');
 }
 
 function splitFrontMatter(text: string): { yamlText: string; bodyMarkdown: string } {

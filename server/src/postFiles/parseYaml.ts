@@ -1,24 +1,28 @@
-import { parseDocument, Scalar, visit } from 'yaml';
+import { isAlias, isScalar, parseDocument, Scalar, visit } from 'yaml';
+
+const QUOTING_HINT = 'Put quotes around a value that has ": " or " #" or starts with punctuation';
 
 /** Parses front matter with every scalar as a string, so that `title: 2027` stays text. */
 export function parseYaml(yamlText: string): unknown {
   const document = parseDocument(yamlText, { schema: 'failsafe', prettyErrors: false });
 
-  function throwLineError(offset: number, reason: string): never {
+  function createLineError(offset: number, reason: string): Error {
     const lineIndex = yamlText.slice(0, offset).split('\n').length - 1;
     const line = yamlText.split('\n')[lineIndex];
-    throw new Error(
-      `front matter line "${line}" is invalid (${reason}). Put quotes around a value that has ": " or " #" or starts with punctuation`,
-    );
+    return new Error(`front matter line "${line}" is invalid (${reason}). ${QUOTING_HINT}`);
   }
 
-  const [problem] = [...document.errors, ...document.warnings];
-  if (problem) throwLineError(problem.pos[0], problem.message);
+  const [problem] = document.errors;
+  if (problem) throw createLineError(problem.pos[0], problem.message);
 
-  // YAML reads `title: Tip #1` as "Tip" and a comment, which would cut the title silently.
+  // In an unquoted value, " #" starts a comment and a leading "&", "*" or "!" is an anchor, an alias
+  // or a tag. Each would silently cut the value: `title: Tip #1` would be published as "Tip".
   visit(document, {
-    Scalar(_key, { type, comment, range }) {
-      if (type === Scalar.PLAIN && comment) throwLineError(range?.[0] ?? 0, '# starts a comment');
+    Node(_key, node) {
+      const isCutByComment = isScalar(node) && node.type === Scalar.PLAIN && node.comment;
+      if (isCutByComment || isAlias(node) || node.anchor || node.tag) {
+        throw createLineError(node.range?.[0] ?? 0, 'part of the value is YAML syntax');
+      }
     },
   });
   return document.toJS();

@@ -1,0 +1,151 @@
+import { createPool } from '../src/database/createPool';
+import { getPostIds, getPosts } from '../src/database/postQueries';
+import { publishPosts } from '../src/database/publishPosts';
+import { runWithClient } from '../src/database/runWithClient';
+import { createSourcePost } from './posts';
+import { createPublishedSchema } from './testSchema';
+import { waitForBlockedQuery } from './waitForBlockedQuery';
+
+const first = createSourcePost('first');
+const second = createSourcePost('second');
+const editedFirst = { ...first, title: 'Edited' };
+
+let schema;
+let pool;
+
+beforeAll(async () => {
+  schema = await createPublishedSchema();
+  pool = createPool(schema.databaseUrl);
+});
+beforeEach(() => pool.query('TRUNCATE posts'));
+afterAll(async () => {
+  await pool?.end();
+  await schema?.drop();
+});
+
+function publish(posts) {
+  return runWithClient(schema.databaseUrl, (client) => publishPosts(client, posts));
+}
+
+/** The cursor that a phone has after a full fetch. */
+async function getCursor() {
+  const posts = await getPosts(pool, null);
+  return new Date(Math.max(...posts.map((post) => Date.parse(post.updatedAt))));
+}
+
+async function getIdsAfter(cursor) {
+  return (await getPosts(pool, cursor)).map((post) => post.id);
+}
+
+it('reports the added, updated and removed ids', async () => {
+  await publish([first, second]);
+  expect(await publish([editedFirst, createSourcePost('third')])).toEqual({
+    addedIds: ['third'],
+    updatedIds: ['first'],
+    removedIds: ['second'],
+  });
+});
+
+it('stores text with quotes, backslashes and emoji unchanged', async () => {
+  const post = { ...first, title: `It's "100%" \\ 🔗`, tags: ['a,b', '{c}', 'null'] };
+  await publish([post]);
+  expect(await getPosts(pool, null)).toEqual([{ ...post, updatedAt: expect.any(String) }]);
+});
+
+it('changes nothing if a later statement fails', async () => {
+  await publish([first, second]);
+  const postsBefore = await getPosts(pool, null);
+  await pool.query("CREATE TABLE pins AS SELECT 'second' AS id");
+  await pool.query('ALTER TABLE pins ADD FOREIGN KEY (id) REFERENCES posts');
+
+  await expect(publish([editedFirst])).rejects.toThrow('foreign key');
+
+  await pool.query('DROP TABLE pins');
+  expect(await getPosts(pool, null)).toEqual(postsBefore);
+});
+
+describe('the cursor', () => {
+  it('returns nothing after an identical publish', async () => {
+    await publish([first, second]);
+    const cursor = await getCursor();
+    await publish([first, second]);
+    expect(await getIdsAfter(cursor)).toEqual([]);
+  });
+
+  it.each([
+    { title: 'Other' },
+    { summary: 'Other' },
+    { bodyMarkdown: 'Other' },
+    { tags: ['other'] },
+    { publishedAt: '2019-01-01T00:00:00.000Z' },
+  ])('returns only the post with the edit %j', async (edit) => {
+    await publish([first, second]);
+    const cursor = await getCursor();
+    await publish([{ ...first, ...edit }, second]);
+    expect(await getIdsAfter(cursor)).toEqual(['first']);
+  });
+
+  it('returns a post that was removed and then restored', async () => {
+    await publish([first, second]);
+    const cursor = await getCursor();
+    await publish([first]);
+    await publish([first, second]);
+    expect(await getIdsAfter(cursor)).toEqual(['second']);
+  });
+
+  it('returns an edit made after the database clock was set back', async () => {
+    await publish([first, second]);
+    await pool.query("UPDATE posts SET edited_at = edited_at + interval '1 hour'");
+    const cursor = await getCursor();
+    await publish([editedFirst, second]);
+    expect(await getIdsAfter(cursor)).toEqual(['first']);
+  });
+
+  it('cannot pass an edit that is not committed yet', async () => {
+    await publish([first]);
+    let postsReadBeforeCommit;
+
+    await runWithClient(schema.databaseUrl, (client) => {
+      async function queryWithReadBeforeCommit(sql, parameters) {
+        if (sql === 'COMMIT') {
+          postsReadBeforeCommit = getPosts(pool, null);
+          await Promise.race([postsReadBeforeCommit, waitForBlockedQuery(client)]);
+        }
+        return client.query(sql, parameters);
+      }
+      return publishPosts({ query: queryWithReadBeforeCommit }, [editedFirst]);
+    });
+
+    expect(await postsReadBeforeCommit).toMatchObject([{ title: 'Edited' }]);
+  });
+});
+
+describe('a scheduled post', () => {
+  const scheduled = createSourcePost('scheduled', { publishedAt: '2999-01-01T00:00:00.000Z' });
+
+  it('is in neither list before its date', async () => {
+    await publish([first, scheduled]);
+    expect([await getIdsAfter(null), await getPostIds(pool)]).toEqual([['first'], ['first']]);
+  });
+
+  it('does not move other edits to its date', async () => {
+    await publish([first, scheduled]);
+    await publish([editedFirst, scheduled]);
+    expect((await getCursor()).getTime()).toBeLessThan(Date.parse(scheduled.publishedAt));
+  });
+
+  it('reaches a phone that synced a later edit while it was hidden', async () => {
+    await publish([first, scheduled]);
+    await publish([editedFirst, scheduled]);
+    const cursor = await getCursor();
+
+    // Moving every stored time back is equivalent to waiting until the post is due.
+    const waitMs = Date.parse(scheduled.publishedAt) - cursor.getTime() + 1000;
+    await pool.query(
+      'UPDATE posts SET edited_at = edited_at - $1::interval, published_at = published_at - $1::interval',
+      [`${waitMs / 1000} seconds`],
+    );
+
+    expect(await getIdsAfter(new Date(cursor.getTime() - waitMs))).toEqual(['scheduled']);
+  });
+});
