@@ -1,11 +1,34 @@
+import { toASCII, toUnicode } from 'punycode/';
 import { getDomain } from 'tldts';
 import { URL } from 'whatwg-url-minimum';
 
 export type ParsedUrl = URL;
 
+const CHEROKEE_LETTER = /[\u13a0-\u13fd\uab70-\uabbf]/;
+const CHEROKEE_SMALL_LETTERS = /[\u13f8-\u13fd\uab70-\uabbf]/g;
+
 /** Parses `text` by the WHATWG URL Standard, relative to `baseUrl`. Returns null if invalid. */
 export function parseUrl(text: string, baseUrl?: string): ParsedUrl | null {
-  return URL.parse(text, baseUrl);
+  const url = URL.parse(text, baseUrl);
+  if (url && isWebUrl(url) && CHEROKEE_LETTER.test(text)) {
+    url.hostname = capitalizeCherokee(url.hostname);
+  }
+  return url;
+}
+
+/**
+ * The URL library lower-cases a host, but browsers case-fold it (UTS #46), which turns Cherokee
+ * letters into capitals. Several of those resemble Latin letters and appear in look-alike hosts.
+ */
+function capitalizeCherokee(hostname: string): string {
+  try {
+    return toASCII(
+      toUnicode(hostname).replace(CHEROKEE_SMALL_LETTERS, (letter) => letter.toUpperCase()),
+    );
+  } catch {
+    // An "xn--" label was typed as malformed punycode, so the host cannot resolve either way.
+    return hostname;
+  }
 }
 
 /** Parses an absolute URL that the caller has already validated. */

@@ -1,9 +1,9 @@
 import { findLoneTailEnd, findTailEnd } from './findTailEnd';
 import {
   HOST_AND_PORT,
+  HOST_RUN,
   REST_OF_AUTHORITY,
   SCHEME_SEPARATOR,
-  TEXT_AFTER_HOST,
   USERINFO,
   WEB_SCHEME_SUFFIX,
   WORD,
@@ -74,11 +74,17 @@ function readHead(text: string, word: string, wordStart: number): LinkHead | num
   return { start: wordStart, scheme: '', authority, authorityEnd };
 }
 
+/** Reads as much as a browser would, unless only a shorter reading ends in a real TLD. */
 function readAuthority(text: string, start: number): string {
   const userinfo = matchAt(USERINFO, text, start);
-  const host = matchAt(HOST_AND_PORT, text, start + userinfo.length);
-  const textAfterHost = TEXT_AFTER_HOST.exec(host)?.[1] ?? '';
-  return userinfo + host.slice(0, host.length - textAfterHost.length);
+  const hostRun = matchAt(HOST_RUN, text, start + userinfo.length);
+  const [firstSentence = ''] = hostRun.split(/[。．｡]/, 1);
+  const shortestHost = matchAt(HOST_AND_PORT, firstSentence, 0);
+  if (shortestHost === hostRun) return userinfo + hostRun;
+
+  const longerHosts = [hostRun, matchAt(HOST_AND_PORT, hostRun, 0)];
+  const realHost = longerHosts.find((host) => parseWebAddress(refangLink(host, '')) !== null);
+  return userinfo + (realHost ?? shortestHost);
 }
 
 /** Returns the text that the sticky `pattern` matches at `index`, or an empty string. */

@@ -29,20 +29,17 @@ export const WEB_SCHEME_SUFFIX = /(?:h?tt|hxx)p(s?)$/i;
 /** After a scheme: the userinfo, up to the last `@` as in a browser. */
 export const USERINFO = /[^\s/\\?#]*@/y;
 
-/** After a scheme and userinfo: the host and port, with every character that a browser accepts. */
-export const HOST_AND_PORT = new RegExp(
-  String.raw`(?:${IPV6_ADDRESS}|${DOT}|[^\s/\\?#<>"[\]${PROSE_PUNCTUATION}])+`,
+/** After a scheme and userinfo: all that a browser could read as host and port, less a last stop. */
+export const HOST_RUN = new RegExp(
+  String.raw`(?:${IPV6_ADDRESS}|${DEFANGED_DOT}|[。．｡]|[^\s/\\?#<>"[\]${PROSE_PUNCTUATION}])+` +
+    String.raw`(?:(?=[/\\])|(?<![.:。．｡]))`,
   'iuy',
 );
 
-/**
- * The end of a host and port, followed by text that cannot belong to a top-level domain, as in
- * "example.org)," or "example.org了解". Group 1 is that text.
- */
-export const TEXT_AFTER_HOST = new RegExp(
-  String.raw`(?:[.\]][a-z\d]+(?:-+[a-z\d]+)*(?::\d+)?|\](?::\d+)?|^localhost(?::\d+)?)` +
-    String.raw`((?!:\d|%|-+[a-z\d])[\p{P}\p{S}${UNSPACED_LETTERS}][^.]*\.*)$`,
-  'iu',
+/** A host run up to the end of its last label and port: "example.org" in "example.org),". */
+export const HOST_AND_PORT = new RegExp(
+  String.raw`(?:.*(?:[.。．｡]|${DEFANGED_DOT})(?=[\p{L}\p{N}]))?(?:${NAME})(?::\d+)?`,
+  'iuy',
 );
 
 /** After a word that has no scheme: the rest of the userinfo with the host, then the port. */

@@ -17,7 +17,7 @@ export type LinkInput =
   | { kind: 'valid'; url: string }
   | { kind: 'invalid'; reason: InvalidReason; message: string }
   /** Each distinct URL appears once. `start` and `end` index the text that was parsed. */
-  | { kind: 'multiple'; links: FoundLink[] };
+  | { kind: 'multiple'; links: [FoundLink, ...FoundLink[]] };
 
 const OTHER_SCHEME = /^[<"'(]?(?!https?:)[a-z][a-z\d+-]*:\S|^javascript:|(?<!https?):\/\//i;
 
@@ -33,17 +33,17 @@ export function parseLinkInput(text: string): LinkInput {
   const trimmedText = visibleText.trim();
   if (trimmedText === '') return { kind: 'empty' };
 
-  const links = removeDuplicates(findLinks(trimmedText));
-  if (links.length > 1) {
-    const trimmedCount = visibleText.length - visibleText.trimStart().length;
-    return { kind: 'multiple', links: mapToSource(links, text, trimmedCount) };
+  const [link, ...otherLinks] = removeDuplicates(findLinks(trimmedText));
+  if (link && otherLinks.length > 0) {
+    const mapToSource = createSourceMapper(text, visibleText.search(/\S/));
+    return { kind: 'multiple', links: [mapToSource(link), ...otherLinks.map(mapToSource)] };
   }
+  if (link) return { kind: 'valid', url: link.url };
+  if (OTHER_SCHEME.test(trimmedText)) return createInvalidInput('scheme');
 
-  // The search skips hosts that prose could not be told apart from, such as one with an emoji.
-  const url =
-    links[0]?.url ?? (OTHER_SCHEME.test(trimmedText) ? null : parseWebAddress(trimmedText));
-  if (url) return { kind: 'valid', url };
-  return createInvalidInput(OTHER_SCHEME.test(trimmedText) ? 'scheme' : 'noLink');
+  // The search skips hosts that it cannot tell from prose, such as one that contains an emoji.
+  const url = parseWebAddress(trimmedText);
+  return url ? { kind: 'valid', url } : createInvalidInput('noLink');
 }
 
 function createInvalidInput(reason: InvalidReason): LinkInput {
@@ -58,12 +58,12 @@ function removeDuplicates(links: FoundLink[]): FoundLink[] {
   return [...linksByUrl.values()];
 }
 
-/** Converts indexes in the visible, trimmed text to indexes in `text`. */
-function mapToSource(links: FoundLink[], text: string, trimmedCount: number): FoundLink[] {
+/** The returned function converts indexes in the visible, trimmed text to indexes in `text`. */
+function createSourceMapper(text: string, trimmedCount: number) {
   const sourceIndexes = getVisibleIndexes(text).slice(trimmedCount);
-  return links.map(({ url, start, end }) => ({
+  return ({ url, start, end }: FoundLink): FoundLink => ({
     url,
     start: sourceIndexes[start] ?? start,
     end: (sourceIndexes[end - 1] ?? end - 1) + 1,
-  }));
+  });
 }
