@@ -2,6 +2,7 @@ import type { Warning } from '../types';
 import { isWebUrl, type ParsedUrl } from '../url';
 import { getAddressWarnings } from './addressWarnings';
 import { getBlockingWarnings } from './blocking/blockingWarnings';
+import { getBrandWarnings } from './brands/brandWarnings';
 import { getChainWarnings } from './chainWarnings';
 import type { CheckEvidence } from './checkEvidence';
 import { WARNING_CODES_IN_DISPLAY_ORDER } from './createWarning';
@@ -31,5 +32,9 @@ export function getWarnings(evidence: CheckEvidence): Warning[] {
 function getUrlWarnings(url: ParsedUrl): Warning[] {
   // The authority of another scheme, as in "whatsapp://send", is not a host name.
   if (!isWebUrl(url)) return getBlockingWarnings(url);
-  return [...getBlockingWarnings(url), ...getAddressWarnings(url)];
+  return [
+    ...getBlockingWarnings(url),
+    ...getAddressWarnings(url),
+    ...getBrandWarnings(url.hostname),
+  ];
 }
