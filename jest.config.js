@@ -4,6 +4,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 // Jest 29 loads CommonJS only, so Babel converts the packages that ship only ES modules.
 const ES_MODULE_PACKAGES = [
   '@exodus/bytes',
+  '@open-draft',
   'cookie',
   'dom-serializer',
   'domelementtype',
@@ -14,6 +15,8 @@ const ES_MODULE_PACKAGES = [
   'light-my-request',
   'lucide-react-native',
   'marked',
+  'rettime',
+  'until-async',
 ];
 const REACT_NATIVE_PACKAGES = [
   '@expo',
