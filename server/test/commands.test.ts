@@ -1,7 +1,7 @@
 import { runWithClient } from '../src/database/runWithClient';
 import { runServerCommand, startServerProcess } from './commands';
 import { startDatabaseProxy } from './databaseProxy';
-import { createPostFile, runWithPostFiles } from './posts';
+import { createPostFile, publishFiles } from './posts';
 import { createTestSchema } from './testSchema';
 import { waitForBlockedQuery } from './waitForBlockedQuery';
 
@@ -11,12 +11,6 @@ beforeEach(async () => {
   schema = await createTestSchema();
 });
 afterEach(() => schema?.drop());
-
-function publishFiles(files) {
-  return runWithPostFiles(files, (directory) =>
-    runServerCommand('publish', { DATABASE_URL: schema.databaseUrl }, [directory]),
-  );
-}
 
 describe.each(['start', 'publish'])('%s', (commandName) => {
   it('says that DATABASE_URL is not set', async () => {
@@ -80,14 +74,17 @@ async function waitUntilRefused(url) {
 }
 
 it('publish reports what it changed', async () => {
-  await publishFiles({ 'a.md': createPostFile('A'), 'b.md': createPostFile('B') });
-  const { stdout } = await publishFiles({ 'a.md': createPostFile('Edited') });
+  await publishFiles(schema.databaseUrl, {
+    'a.md': createPostFile('A'),
+    'b.md': createPostFile('B'),
+  });
+  const { stdout } = await publishFiles(schema.databaseUrl, { 'a.md': createPostFile('Edited') });
   expect(stdout).toBe('Updated a\nRemoved b\n0 added, 1 updated, 1 removed, 0 unchanged.\n');
 });
 
 it('publish changes nothing if one file is invalid', async () => {
-  await publishFiles({ 'a.md': createPostFile('A') });
-  const result = await publishFiles({
+  await publishFiles(schema.databaseUrl, { 'a.md': createPostFile('A') });
+  const result = await publishFiles(schema.databaseUrl, {
     'a.md': createPostFile('Edited'),
     'b.md': createPostFile(''),
   });

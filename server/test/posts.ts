@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import type { SourcePost } from '../src/postFiles/parsePostFile';
+import { runServerCommand } from './commands';
 
 export function createSourcePost(id: string, overrides: Partial<SourcePost> = {}): SourcePost {
   return {
@@ -35,4 +36,11 @@ export async function runWithPostFiles<Result>(
   } finally {
     await rm(directory, { recursive: true });
   }
+}
+
+/** Runs the publish command on a directory that holds only `files`. */
+export function publishFiles(databaseUrl: string, files: Record<string, string>) {
+  return runWithPostFiles(files, (directory) =>
+    runServerCommand('publish', { DATABASE_URL: databaseUrl }, [directory]),
+  );
 }
