@@ -69,6 +69,9 @@ module.exports = {
     }),
     createPhoneProject(iosPreset),
     createPhoneProject(androidPreset),
-    createNodeProject('Browser', { testMatch: ['<rootDir>/e2e/**/*.test.ts'] }),
+    createNodeProject('Browser', {
+      testMatch: ['<rootDir>/e2e/**/*.test.ts'],
+      globalSetup: '<rootDir>/e2e/support/globalSetup.ts',
+    }),
   ],
 };

@@ -1,22 +1,17 @@
 import { createDatabase, type Database, type SqliteConnection } from './database';
 import { MIGRATIONS } from './migrations';
 
-/** Configures `connection` and migrates its schema. Closes it and rethrows on failure. */
+/** Configures `connection` and migrates its schema. */
 export async function openDatabase(
   connection: SqliteConnection,
   migrations: readonly string[] = MIGRATIONS,
 ): Promise<Database> {
   const database = createDatabase(connection);
-  try {
-    // secure_delete overwrites deleted rows with zeros. A write-ahead log would keep copies of
-    // them, whereas the rollback journal is removed at each commit.
-    await database.runScript('PRAGMA secure_delete = ON; PRAGMA journal_mode = DELETE;');
-    await applyMigrations(database, migrations);
-    return database;
-  } catch (error) {
-    await connection.closeAsync();
-    throw error;
-  }
+  // secure_delete overwrites deleted rows with zeros. A write-ahead log would keep copies of them,
+  // whereas the rollback journal is removed at each commit.
+  await database.runScript('PRAGMA secure_delete = ON; PRAGMA journal_mode = DELETE;');
+  await applyMigrations(database, migrations);
+  return database;
 }
 
 /** `user_version` counts the applied migrations. All pending ones share one transaction. */

@@ -1,0 +1,3 @@
+import type { Scenes } from './scene';
+
+export const QR_SCENES: Scenes = {};

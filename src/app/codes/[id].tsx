@@ -1,0 +1,1 @@
+export { QrDetailScreen as default } from '../../features/qr/QrDetailScreen';
