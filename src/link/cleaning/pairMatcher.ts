@@ -25,5 +25,5 @@ function createPairMatcher(keyList: KeyList): PairMatcher {
   return ({ key, text }) =>
     exactEntries.has(key) ||
     exactEntries.has(text.toLowerCase()) ||
-    prefixes.some((prefix) => key.startsWith(prefix));
+    (key !== '' && prefixes.some((prefix) => key.startsWith(prefix)));
 }

@@ -1,5 +1,6 @@
+import { decodeBase64, escapeHighBytes } from './base64';
 import { decodeAsciiEscapes, type RawUrl } from './rawUrl';
-import { decodeBase64, escapeHighBytes, getUniqueValue } from './targetReaders';
+import { getUniqueValue } from './targetReaders';
 
 const V3_PATH_PREFIX = '/v3/__';
 const V3_PLACEHOLDER_PATTERN = /\*(?:\*([\w-]))?/g;
@@ -18,7 +19,7 @@ export function readProofpointV2Target(url: RawUrl): string | null {
  * stands for the next byte, and "**" with a digit for a run of bytes: "**A" is 2, "**B" is 3.
  */
 export function readProofpointV3Target(url: RawUrl): string | null {
-  const payload = (url.path + url.search + url.hash).slice(V3_PATH_PREFIX.length);
+  const payload = (url.path + url.search).slice(V3_PATH_PREFIX.length);
   const [template, trailer, secondTrailer] = payload.split('__;');
   if (!template || trailer === undefined || secondTrailer !== undefined) return null;
 

@@ -14,7 +14,7 @@ export type RawUrl = {
 export type QueryPair = {
   /** The pair as written in the URL. */
   text: string;
-  /** The key, decoded and in lower case. */
+  /** The key, decoded, in lower case and without the "amp;" that a link copied from HTML has. */
   key: string;
 };
 
@@ -44,7 +44,12 @@ export function splitQuery(search: string): QueryPair[] {
   return search
     .slice(1)
     .split('&')
-    .map((text) => ({ text, key: decodeAsciiEscapes(getRawKey(text)).toLowerCase() }));
+    .map((text) => ({ text, key: normalizeKey(getRawKey(text)) }));
+}
+
+function normalizeKey(rawKey: string): string {
+  const key = decodeAsciiEscapes(rawKey).toLowerCase();
+  return key.startsWith('amp;') ? key.slice('amp;'.length) : key;
 }
 
 export function getRawKey(pairText: string): string {

@@ -1,58 +1,68 @@
-import { decodeAsciiEscapes, getRawValue, joinQuery, splitQuery, type RawUrl } from './rawUrl';
+import { decodeBase64, escapeHighBytes } from './base64';
+import { decodeAsciiEscapes, getRawKey, getRawValue, splitQuery, type RawUrl } from './rawUrl';
 
 /** Returns the decoded target of a wrapper URL, or null if it is absent, malformed or ambiguous. */
 export type TargetReader = (url: RawUrl) => string | null;
 
-const BASE64_PATTERN = /^[\w+/-]*={0,2}$/;
-const AMP_PATH_PATTERN = /^\/\w+\/(s\/)?([^/]+\.[^/]+(?:\/.*)?)$/;
-const AMP_CACHE_KEYS = new Set(['amp_gsa', 'amp_js_v', 'amp_r', 'usqp']);
+const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:/i;
 
 /**
- * Returns the undecoded value that the query gives for `keys`. Returns null if it gives two
+ * Returns the undecoded value that the query gives for one of `keys`. Returns null if it gives two
  * different values, because servers differ in which one they use.
  */
 export function getUniqueValue(url: RawUrl, keys: string[]): string | null {
-  const [value = null, ...otherValues] = new Set(listValues(url, keys));
-  return otherValues.length === 0 ? value : null;
+  const pairTexts = findCandidatePairs(url, keys);
+  const exactPairText = pairTexts.find((text) => keys.includes(getRawKey(text)));
+  const valueCount = new Set(pairTexts.map(getRawValue)).size;
+  return exactPairText !== undefined && valueCount === 1 ? getRawValue(exactPairText) : null;
 }
 
-function listValues(url: RawUrl, keys: string[]): string[] {
-  return (
-    splitQuery(url.search)
-      // PHP ignores white space before a key.
-      .filter((pair) => keys.includes(pair.key.replace(/^[+\s]+/, '')))
-      .map((pair) => getRawValue(pair.text))
-      .filter((value) => value !== '')
-  );
+/**
+ * Returns the non-empty pairs that some server would read as one of `keys`: ASP.NET ignores the
+ * case of a key, and PHP the white space before it.
+ */
+function findCandidatePairs(url: RawUrl, keys: string[]): string[] {
+  const lowerCaseKeys = keys.map((key) => key.toLowerCase());
+  return splitQuery(url.search)
+    .filter((pair) => lowerCaseKeys.includes(pair.key.replace(/^[+\s]+/, '')))
+    .map((pair) => pair.text)
+    .filter((text) => getRawValue(text) !== '');
 }
 
-function decodeFormValue(value: string): string {
-  return decodeAsciiEscapes(value.replaceAll('+', ' '));
+function readFormValue(url: RawUrl, keys: string[]): string | null {
+  const value = getUniqueValue(url, keys);
+  return value === null ? null : decodeAsciiEscapes(value.replaceAll('+', ' '));
 }
 
-/** For a wrapper of the form `/out?url=https%3A%2F%2Fexample.org`. `keys` are in lower case. */
+/** For a wrapper of the form `/out?url=https%3A%2F%2Fexample.org`. */
 export function createQueryReader(...keys: string[]): TargetReader {
-  return (url) => {
-    const value = getUniqueValue(url, keys);
-    return value === null ? null : decodeFormValue(value);
-  };
+  return (url) => readFormValue(url, keys);
 }
 
 /** For a wrapper whose parameter `key` holds `marker` and then the target in base64. */
 export function createBase64QueryReader(key: string, marker = ''): TargetReader {
   return (url) => {
-    const value = decodeAsciiEscapes(getUniqueValue(url, [key]) ?? '');
-    const bytes = value.startsWith(marker) ? decodeBase64(value.slice(marker.length)) : null;
+    const value = getUniqueValue(url, [key]);
+    if (!value?.startsWith(marker)) return null;
+    const bytes = decodeBase64(decodeAsciiEscapes(value.slice(marker.length)));
     return bytes === null ? null : escapeHighBytes(bytes);
   };
 }
 
 /** For a wrapper whose path holds the percent-encoded target, as the first group of `pattern`. */
 export function createPathReader(pattern: RegExp): TargetReader {
-  const globalPattern = new RegExp(pattern, 'g');
   return (url) => {
-    const [match, secondMatch] = url.path.matchAll(globalPattern);
+    const [match, secondMatch] = url.path.matchAll(new RegExp(pattern, 'g'));
     return match?.[1] && !secondMatch ? decodeAsciiEscapes(match[1]) : null;
+  };
+}
+
+/** For a wrapper whose target follows `separator` in the path, percent-encoded or as it is. */
+export function createPathSuffixReader(separator: RegExp): TargetReader {
+  return (url) => {
+    const [, suffix, secondSuffix] = url.path.split(separator);
+    if (!suffix || secondSuffix !== undefined) return null;
+    return (SCHEME_PATTERN.test(suffix) ? suffix : decodeAsciiEscapes(suffix)) + url.search;
   };
 }
 
@@ -63,44 +73,14 @@ export function readWholeQuery(url: RawUrl): string {
 
 /** Google uses `q` for the target, or for the search terms when `url` holds the target. */
 export function readGoogleTarget(url: RawUrl): string | null {
-  const hasOnlySearchTerms = listValues(url, ['q']).every(
-    (value) => !/[./\\:]/.test(decodeFormValue(value)),
+  const hasAddressInQ = findCandidatePairs(url, ['q']).some((text) =>
+    /[./\\:]/.test(decodeAsciiEscapes(text)),
   );
-  return (hasOnlySearchTerms ? createQueryReader('url') : createQueryReader('url', 'q'))(url);
+  return readFormValue(url, hasAddressInQ ? ['url', 'q'] : ['url']);
 }
 
-/** Reads `/amp/s/example.org/a`, where "s/" means https. The viewer percent-encodes the target. */
-export function readAmpViewerTarget(url: RawUrl): string | null {
-  const target = getAmpPathTarget(url.path);
-  if (target === null) return null;
-  const decodedTarget = decodeAsciiEscapes(target);
-  return decodedTarget.includes('?') ? decodedTarget : decodedTarget + url.search;
-}
-
-/** Reads `/c/s/example.org/a?b`. The cache adds parameters of its own to the target's query. */
-export function readAmpCacheTarget(url: RawUrl): string | null {
-  const target = getAmpPathTarget(url.path);
-  const targetPairs = splitQuery(url.search).filter((pair) => !AMP_CACHE_KEYS.has(pair.key));
-  return target === null ? null : target + joinQuery(targetPairs);
-}
-
-function getAmpPathTarget(path: string): string | null {
-  const match = AMP_PATH_PATTERN.exec(path);
-  return match && `${match[1] ? 'https' : 'http'}://${match[2]}`;
-}
-
-/** Decodes either base64 alphabet to a string of one character per byte. Null if malformed. */
-export function decodeBase64(text: string): string | null {
-  if (!BASE64_PATTERN.test(text)) return null;
-  const digits = text.replaceAll('=', '').replaceAll('-', '+').replaceAll('_', '/');
-  if (digits.length % 4 === 1) return null;
-  return atob(digits.padEnd(Math.ceil(digits.length / 4) * 4, '='));
-}
-
-/** Percent-encodes the bytes above 0x7F in a string of one character per byte. */
-export function escapeHighBytes(bytes: string): string {
-  return bytes.replace(
-    /[\x80-\xff]/g,
-    (byte) => `%${byte.charCodeAt(0).toString(16).toUpperCase()}`,
-  );
+/** ShareASale's links leave out the target's scheme, and it redirects to http. */
+export function readShareASaleTarget(url: RawUrl): string | null {
+  const target = readFormValue(url, ['urllink']);
+  return target === null || SCHEME_PATTERN.test(target) ? target : `http://${target}`;
 }

@@ -1,7 +1,8 @@
 import { parseUrl } from '../url';
 import { createHostLookup } from './hostIndex';
 import { splitWebUrl, type RawUrl } from './rawUrl';
-import { WRAPPER_RULES, type WrapperRule } from './wrapperRules';
+import type { WrapperRule } from './rules/types';
+import { WRAPPER_RULES } from './rules/wrapperRules';
 
 type UnwrappedUrl = {
   /** A serialised absolute URL of any scheme, `javascript:` included. */
@@ -9,6 +10,10 @@ type UnwrappedUrl = {
   wrapperName: string;
   isMailSecurity: boolean;
 };
+
+// A browser reads "\" as "/", but a wrapper may encode it first, so the host of
+// "https://a.example\@b.example" depends on the wrapper.
+const BACKSLASH_PATTERN = /^\s*https?:[^?#]*\\/i;
 
 const findRulesByHost = createHostLookup(WRAPPER_RULES);
 
@@ -29,10 +34,11 @@ export function unwrapUrl(url: string): UnwrappedUrl | null {
   if (!rule) return null;
 
   const target = rule.readTarget(rawUrl);
-  if (target === null) return null;
+  if (target === null || BACKSLASH_PATTERN.test(target)) return null;
 
   // A redirect inherits the fragment unless its target has one (RFC 9110, section 10.2.2).
-  const targetUrl = parseUrl(target.includes('#') ? target : target + rawUrl.hash);
+  const ignoresFragment = target.includes('#') || rule.ownFragment?.test(rawUrl.hash);
+  const targetUrl = parseUrl(ignoresFragment ? target : target + rawUrl.hash);
   if (!targetUrl) return null;
 
   return {

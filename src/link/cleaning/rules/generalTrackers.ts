@@ -5,11 +5,13 @@ import type { KeyList } from './types';
  * use for content (`ref`, `source`, `cid`, `si`) belongs in a site rule instead.
  */
 const GENERAL_KEYS_BY_VENDOR: Record<string, KeyList> = {
-  'Campaign tags': 'utm_* itm_* otm_* stm_source stm_medium stm_campaign intcmp tracking_source',
+  'Campaign tags':
+    'utm_* itm_* otm_* stm_source stm_medium stm_campaign icid intcmp tracking_source',
+  'Session ids': 'jsessionid phpsessid',
 
   // Advertising
   Google: `gclid gclsrc dclid gbraid wbraid gad_source gad_campaignid srsltid gs_l _ga _gac _gl
-    ga_source ga_medium ga_campaign ga_content ga_term ga_place`,
+    ga_* shem`,
   Meta: `fbclid igshid igsh mibextid fb_action_ids fb_action_types fb_ref fb_source
     action_object_map action_ref_map action_type_map`,
   Microsoft: 'msclkid',
@@ -19,16 +21,21 @@ const GENERAL_KEYS_BY_VENDOR: Record<string, KeyList> = {
   Pinterest: 'epik',
   Reddit: 'rdt_cid',
   Snapchat: 'ScCid',
+  Quora: 'qclid',
   Taboola: 'tblci',
   Outbrain: 'dicbo obOrigUrl',
   Yahoo: 'guccounter guce_referrer guce_referrer_sig soc_src soc_trk',
   Yandex: 'yclid ymclid ysclid _openstat',
   VK: 'rb_clickid',
+  Alibaba: 'spm',
   Baidu: 'bd_vid hmsr hmpl hmcu hmkw hmci',
   Naver: `NaPm n_media n_query n_rank n_ad n_ad_group n_ad_group_type n_campaign_type n_keyword
     n_keyword_id`,
-  LINE: 'ldtag_cl',
+  LINE: 'ldtag_cl _ly_c _ly_r',
   Marin: 'mkwid pcrid',
+  Hyros: 'gc_id h_ad_id',
+  GoDataFeed: 'gdffi gdfms gdftrk',
+  Springbot: 'redirect_log_mongo_id redirect_mongo_id sb_referer_host',
   Ceneo: 'ceneo_spo',
 
   // Affiliate networks
@@ -37,6 +44,7 @@ const GENERAL_KEYS_BY_VENDOR: Record<string, KeyList> = {
   Awin: 'awc zanpid sscid sv_campaign_id',
   Rakuten: 'ranMID ranEAID ranSiteID',
   Tradedoubler: 'tduid',
+  'Humble Bundle': 'hmb_campaign hmb_medium hmb_source',
   Admitad: 'admitad_uid tagtag_uid',
 
   // Analytics
@@ -48,10 +56,12 @@ const GENERAL_KEYS_BY_VENDOR: Record<string, KeyList> = {
     at_send_date`,
   Comscore: 'ns_campaign ns_fee ns_linkname ns_mchannel ns_source',
   Webtrends: 'WT.mc_id WT.mc_ev WT.srch WT.tsrc',
-  Mapp: 'wt_mc wt_zmc wtrid',
+  Mapp: 'wt_mc wt_ref wt_zmc wtrid',
+  Cxense:
+    'cx_artPos cx_click cx_navSource cx_recs* cx_source cx_tag cx_testId cx_testVariant cxrecs_s',
+  SimpleReach: 'sr_share',
   Coremetrics: 'cm_mmc* cm_cat cm_ite cm_pla cm_re cm_sp cm_ven',
   Branch: '_branch_match_id _branch_referrer',
-  Blueshift: 'bsft_aaid bsft_clkid bsft_eid bsft_ek bsft_mid bsft_uid',
   Northbeam: 'nbt',
   'Triple Whale': 'tw_source tw_adid tw_campaign',
   'Wicked Reports': 'wickedid',
@@ -69,6 +79,7 @@ const RECIPIENT_KEYS_BY_VENDOR: Record<string, KeyList> = {
   Acoustic: 'spJobID spMailingID spReportId spUserID',
   ActiveCampaign: 'vgo_ee',
   beehiiv: '_bhlid',
+  Blueshift: 'bsft_aaid bsft_clkid bsft_eid bsft_ek bsft_mid bsft_uid',
   Bronto: '_bta_c _bta_tid',
   Dotdigital: 'dm_i',
   Drip: '__s',

@@ -23,6 +23,7 @@ export const MEDIA_RULES: SiteRule[] = [
     path: /\/(?:title|watch|browse|search)\b/,
     keys: 'trackId trkid tctx s trg',
   },
+  { hosts: 'help.netflix.com', keys: 'netflixsource fromApp' },
   { hosts: '*.imdb.com', keys: 'ref_ pf_rd_*' },
   { hosts: 'rumble.com', keys: 'e9s mref mc' },
   { hosts: 'loom.com', path: /^\/share\//, keys: 'sid' },
@@ -43,7 +44,7 @@ export const MEDIA_RULES: SiteRule[] = [
     hosts: '*.kuaishou.com',
     keys: 'fid shareId shareMethod shareMode shareResourceType shareObjectId',
   },
-  { hosts: '*.youku.com', keys: 'spm scm sharefrom sharekey' },
+  { hosts: '*.youku.com', keys: 'scm sharefrom sharekey' },
   { hosts: '*.iqiyi.com', keys: 'vfrm vfrmblk vfrmrst share_sTime social_platform' },
   { hosts: '*.nicovideo.jp', keys: 'ref rf rp ra cmnhd_ref' },
 

@@ -29,7 +29,7 @@ export const SEARCH_RULES: SiteRule[] = [
   {
     hosts: 'yandex.ru yandex.com yandex.com.tr ya.ru',
     path: /^\/search\//,
-    keys: 'clid msid search_source suggest_reqid src',
+    keys: 'clid lr msid search_source suggest_reqid src',
   },
   {
     hosts: 'baidu.com m.baidu.com',

@@ -39,12 +39,12 @@ export const SHOPPING_RULES: SiteRule[] = [
   },
   {
     hosts: '*.aliexpress.com *.aliexpress.ru *.aliexpress.us',
-    keys: `spm scm scm_id scm-url pvid algo_expid algo_exp_id algo_pvid btsid ws_ab_test gps-id
+    keys: `scm scm_id scm-url pvid algo_expid algo_exp_id algo_pvid btsid ws_ab_test gps-id
       aff_fcid aff_fsk aff_platform aff_request_id aff_trace_key afSmartRedirect sk
       terminal_id pdp_npi pdp_ext_f curPageLogUid utparam utparam-url gatewayAdapt srcSns
       spreadType social_params bizType businessType shareId _t`,
   },
-  { hosts: '*.alibaba.com *.1688.com *.aliyun.com *.alibabacloud.com', keys: 'spm scm tracelog' },
+  { hosts: '*.alibaba.com *.1688.com *.aliyun.com *.alibabacloud.com', keys: 'scm tracelog' },
   {
     hosts: '*.temu.com',
     keys: `_x_ads_* _x_campaign _x_cid _x_ns_* _x_sessn_id _x_share_id _x_vst_scene
@@ -57,19 +57,19 @@ export const SHOPPING_RULES: SiteRule[] = [
   },
   {
     hosts: '*.etsy.com',
-    keys: `click_key click_sum ga_order ga_search_query ga_search_type ga_view_type
-      organic_search_click ref frs pro sts plkey content_source logging_key`,
+    keys: `click_key click_sum organic_search_click ref frs pro sts plkey content_source
+      logging_key`,
   },
   {
     hosts: '*.apple.com',
     path: /^\/(?:[a-z]{2}\/)?(?:app|album|artist|book|movie|music-video|playlist|podcast|shop|show|song)\//,
     keys: 'afid cid ct pt itscg itsct ign-itscg ign-itsct ign-mpt uo at',
   },
-  { hosts: '*.microsoft.com *.xbox.com', keys: 'ocid icid cvid' },
+  { hosts: '*.microsoft.com *.xbox.com', keys: 'ocid cvid' },
   { hosts: 'store.steampowered.com steamcommunity.com', keys: 'snr curator_clanid ser' },
   { hosts: '*.epicgames.com', keys: 'epic_affiliate epic_creator_id epic_gameId' },
   { hosts: '*.gog.com', keys: 'pp track_click link_id' },
-  { hosts: '*.humblebundle.com', keys: 'hmb_campaign hmb_medium hmb_source partner' },
+  { hosts: '*.humblebundle.com', keys: 'partner mcID linkID' },
   { hosts: 'play.google.com', keys: 'pcampaignid' },
   { hosts: '*.kickstarter.com', keys: 'ref' },
   {
@@ -106,9 +106,10 @@ export const SHOPPING_RULES: SiteRule[] = [
   },
   { hosts: '*.target.com', keys: 'afid cpng lnk ref clkid' },
   { hosts: '*.bestbuy.com *.bestbuy.ca', keys: 'ref loc acampID mpid cmp icmp' },
-  { hosts: '*.newegg.com *.newegg.ca', keys: 'nm_mc icid' },
+  { hosts: '*.newegg.com *.newegg.ca', keys: 'nm_mc' },
   { hosts: '*.homedepot.com', keys: 'mtc' },
   { hosts: '*.wayfair.com', keys: 'refid' },
+  { hosts: '*.cargurus.com *.cargurus.ca *.cargurus.co.uk', keys: 'sourceContext px8324' },
 
   // Europe
   { hosts: 'allegro.pl allegro.cz allegro.sk', keys: 'bi_c bi_m bi_s reco_id sid emission_id' },
@@ -127,13 +128,14 @@ export const SHOPPING_RULES: SiteRule[] = [
   { hosts: '*.avito.ru', path: /_\d+$/, keys: 'slocation context' },
   { hosts: 'market.yandex.ru', keys: 'clid cpc show-uid' },
   { hosts: '*.trendyol.com', keys: 'adjust_campaign adjust_t adjust_tracker' },
+  { hosts: 'autotrader.co.uk', path: /^\/car-details\/\d+$/, keys: '*' },
 
   // East Asia
   {
     hosts: '*.taobao.com *.tmall.com *.tmall.hk *.goofish.com',
-    keys: `spm scm pvid ali_refid ali_trackid abbucket ns utparam ut_sk suid un un_site
-      share_crt_v sp_tk sp_abtk shareUniqueId sourceType shareurl short_name cpp bxsign
-      tbSocialPopKey wxsign priceTId xxc mi_id acm`,
+    keys: `scm pvid ali_refid ali_trackid abbucket ns utparam ut_sk suid un un_site share_crt_v
+      sp_tk sp_abtk shareUniqueId sourceType shareurl short_name cpp bxsign tbSocialPopKey
+      wxsign priceTId xxc mi_id acm`,
   },
   { hosts: '*.jd.com *.jd.hk', keys: 'cu ad_od gx gxd jd_pop pps abt' },
   {
@@ -141,6 +143,7 @@ export const SHOPPING_RULES: SiteRule[] = [
     keys: `refer_page_id refer_page_name refer_page_sn refer_share_channel refer_share_id
       refer_share_uid refer_share_uin share_uid share_uin`,
   },
+  { hosts: '*.dianping.com', path: /^\/shop\/\w+$/, keys: '*' },
   {
     hosts: '*.rakuten.co.jp',
     keys: 'scid sc2id iasid icm_acid icm_agid icm_cid l-id l2-id s-id rafcid',
@@ -171,11 +174,14 @@ export const SHOPPING_RULES: SiteRule[] = [
   {
     hosts: `*.lazada.sg *.lazada.co.id *.lazada.co.th *.lazada.com.my *.lazada.com.ph
       *.lazada.vn *.daraz.pk *.daraz.com.bd *.daraz.com.np *.daraz.lk`,
-    keys: `spm scm pvid clickTrackInfo laz_trackid mkttid exlaz dsource laz_share_info
-      trafficFrom`,
+    keys: `scm pvid clickTrackInfo laz_trackid mkttid exlaz dsource laz_share_info laz_token
+      sub_aff_id sub_id* trafficFrom`,
   },
   { hosts: '*.tokopedia.com', keys: 'extParam src trkid aff_unique_id' },
   { hosts: 'tiki.vn', keys: 'src' },
+
+  // Oceania
+  { hosts: '*.kogan.com', keys: 'ssid click_id' },
 
   // Latin America
   {
@@ -187,4 +193,5 @@ export const SHOPPING_RULES: SiteRule[] = [
   },
   { hosts: '*.magazineluiza.com.br', keys: 'partner_id' },
   { hosts: '*.americanas.com.br', keys: 'epar opn pfm_carac pfm_index pfm_page pfm_pos pfm_type' },
+  { hosts: '*.natura.com.br', keys: 'consultoria' },
 ];

@@ -32,14 +32,14 @@ export const SOCIAL_RULES: SiteRule[] = [
     path: /^\/pin\//,
     keys: 'sender sfo nic_v1 nic_v2 nic_v3',
   },
-  { hosts: '*.snapchat.com', keys: 'share_id sid' },
+  { hosts: '*.snapchat.com', keys: 'share_id sid locale' },
   { hosts: '*.tumblr.com', keys: 'source' },
   { hosts: '*.quora.com', keys: 'ch oid share srid target_type' },
   { hosts: '*.medium.com', keys: 'source' },
   {
     hosts: '*.substack.com',
-    path: /^\/(?:$|p\/|pub\/|@|home\/post\/)/,
-    keys: 'r triedRedirect isFreemail showWelcomeOnShare',
+    path: /^\/(?:$|app-link\/|p\/|pub\/|@|home\/post\/)/,
+    keys: 'r triedRedirect isFreemail showWelcomeOnShare triggerShare',
   },
   { hosts: 'bsky.app', keys: 'ref_url' },
   { hosts: '*.patreon.com', keys: 'fan_landing' },
@@ -65,26 +65,35 @@ export const SOCIAL_RULES: SiteRule[] = [
   { hosts: '*.xing.com', keys: 'sc_o ijt' },
 
   // East Asia
-  { hosts: '*.weibo.com *.weibo.cn', keys: 'refer_flag sudaref wm sourceType luicode lfid' },
+  {
+    hosts: '*.weibo.com *.weibo.cn',
+    keys: 'from refer refer_flag share_token sudaref wm sourceType luicode lfid',
+  },
   {
     hosts: 'mp.weixin.qq.com',
     path: /^\/s(?:\/|$)/,
-    keys: `mpshare scene subscene srcid sharer_sharetime sharer_shareid sharer_shareinfo
-      sharer_shareinfo_first clicktime enterid ascene devicetype nettype abtest_cookie`,
+    keys: `wx_header mpshare scene subscene srcid sharer_sharetime sharer_shareid
+      sharer_shareinfo sharer_shareinfo_first clicktime enterid ascene devicetype nettype
+      abtest_cookie`,
   },
   {
     hosts: '*.xiaohongshu.com',
     keys: `app_platform app_version appuid apptime author_share share_from_user_hidden share_id
       shareRedId xhsshare ignoreEngage`,
   },
-  { hosts: '*.zhihu.com', keys: 'share_code' },
+  { hosts: '*.zhihu.com', keys: 'share_code share_redirect' },
   { hosts: '*.douban.com', keys: '_i _dtcc dt_dapp dt_platform' },
   {
     hosts: '*.csdn.net',
-    keys: `spm ops_request_misc request_id biz_id depth_1-utm_source sharetype sharerId
-      sharerefer sharesource sharefrom`,
+    keys: `ops_request_misc request_id biz_id depth_1-utm_source sharetype sharerId sharerefer
+      sharesource sharefrom`,
   },
   { hosts: 'tieba.baidu.com', keys: 'fr share sfc client_type client_version unique' },
+  {
+    hosts: '*.feishu.cn *.larksuite.com',
+    path: /^\/(?:docs|docx|sheets|wiki)\//,
+    keys: 'from scene channel source refer',
+  },
   { hosts: 'note.com', keys: 'sub_rt' },
   { hosts: 'ameblo.jp', keys: 'frm frm_id' },
   { hosts: 'blog.naver.com m.blog.naver.com', keys: 'trackingCode referrerCode' },

@@ -2,7 +2,8 @@ import type { WordList } from '../../wrappers/hostIndex';
 
 /**
  * Query keys, matched without regard to case. `utm_*` matches every key with that prefix, and
- * `ie=UTF8` matches the key only with that value.
+ * `ie=UTF8` matches the key only with that value. `*` alone matches every key, and is only for a
+ * rule whose `path` identifies the content by itself.
  */
 export type KeyList = WordList;
 

@@ -1,0 +1,146 @@
+import { createPathReader, createQueryReader, readWholeQuery } from '../targetReaders';
+import type { WrapperRule } from './types';
+
+/** Outbound links of social networks, forums and apps. */
+export const SOCIAL_WRAPPERS: WrapperRule[] = [
+  {
+    name: 'Facebook',
+    hosts: 'facebook.com l.facebook.com lm.facebook.com m.facebook.com',
+    path: /^\/l\.php$/,
+    readTarget: createQueryReader('u'),
+  },
+  {
+    name: 'Messenger',
+    hosts: 'l.messenger.com',
+    path: /^\/l\.php$/,
+    readTarget: createQueryReader('u'),
+  },
+  {
+    name: 'Instagram',
+    hosts: 'l.instagram.com',
+    path: /^\/(?:l\.php)?$/,
+    readTarget: createQueryReader('u'),
+  },
+  {
+    name: 'Threads',
+    hosts: 'l.threads.net l.threads.com',
+    path: /^\/$/,
+    readTarget: createQueryReader('u'),
+  },
+  { name: 'WhatsApp', hosts: 'l.wl.co', path: /^\/l$/, readTarget: createQueryReader('u') },
+  {
+    name: 'YouTube',
+    hosts: 'youtube.com m.youtube.com',
+    path: /^\/redirect$/,
+    readTarget: createQueryReader('q'),
+  },
+  {
+    name: 'TikTok',
+    hosts: 'tiktok.com',
+    path: /^\/link\/v2$/,
+    readTarget: createQueryReader('target'),
+  },
+  {
+    name: 'LinkedIn',
+    hosts: 'linkedin.com',
+    path: /^\/(?:redir\/redirect|safety\/go)\/?$/,
+    readTarget: createQueryReader('url'),
+  },
+  { name: 'Reddit', hosts: 'out.reddit.com', path: /^\//, readTarget: createQueryReader('url') },
+  {
+    name: 'Bluesky',
+    hosts: 'go.bsky.app',
+    path: /^\/redirect$/,
+    readTarget: createQueryReader('u'),
+  },
+  {
+    name: 'Tumblr',
+    hosts: 't.umblr.com',
+    path: /^\/redirect$/,
+    readTarget: createQueryReader('z'),
+  },
+  { name: 'href.li', hosts: 'href.li', path: /^\/$/, readTarget: readWholeQuery },
+  { name: 'Medium', hosts: 'medium.com', path: /^\/r\/?$/, readTarget: createQueryReader('url') },
+  {
+    name: 'Slack',
+    hosts: 'slack-redir.net',
+    path: /^\/link$/,
+    readTarget: createQueryReader('url'),
+  },
+  {
+    name: 'Steam',
+    hosts: 'steamcommunity.com',
+    path: /^\/linkfilter\/?$/,
+    readTarget: createQueryReader('url', 'u'),
+  },
+  {
+    name: 'SoundCloud',
+    hosts: 'gate.sc exit.sc',
+    path: /^\/$/,
+    readTarget: createQueryReader('url'),
+  },
+  {
+    name: 'DeviantArt',
+    hosts: 'deviantart.com',
+    path: /^\/users\/outgoing$/,
+    readTarget: readWholeQuery,
+  },
+  {
+    name: 'Pocket',
+    hosts: 'getpocket.com',
+    path: /^\/redirect$/,
+    readTarget: createQueryReader('url'),
+  },
+  {
+    name: 'Evernote',
+    hosts: 'evernote.com',
+    path: /^\/OutboundRedirect\.action$/,
+    readTarget: createQueryReader('dest'),
+  },
+  {
+    name: 'VK',
+    hosts: 'vk.com m.vk.com away.vk.com vk.ru',
+    path: /^\/away(?:\.php)?$/,
+    readTarget: createQueryReader('to'),
+  },
+  {
+    name: 'pixiv',
+    hosts: 'pixiv.net',
+    path: /^\/jump\.php$/,
+    readTarget: createQueryReader('url'),
+  },
+  { name: 'Zhihu', hosts: 'link.zhihu.com', path: /^\/$/, readTarget: createQueryReader('target') },
+  {
+    name: 'Juejin',
+    hosts: 'link.juejin.cn',
+    path: /^\/$/,
+    readTarget: createQueryReader('target'),
+  },
+  { name: 'CSDN', hosts: 'link.csdn.net', path: /^\/$/, readTarget: createQueryReader('target') },
+  {
+    name: 'Douban',
+    hosts: 'douban.com',
+    path: /^\/link2\/?$/,
+    readTarget: createQueryReader('url'),
+  },
+  {
+    name: 'Weibo',
+    hosts: 'weibo.cn',
+    path: /^\/sinaurl$/,
+    readTarget: createQueryReader('u', 'toasturl'),
+  },
+  { name: 'Disqus', hosts: 'disq.us', path: /^\/$/, readTarget: createQueryReader('url') },
+  { name: 'Telegram', hosts: 't.me', path: /^\/iv$/, readTarget: createQueryReader('url') },
+  {
+    name: 'DonanımHaber',
+    hosts: 'forum.donanimhaber.com',
+    path: /^\/externallinkredirect$/i,
+    readTarget: createQueryReader('url'),
+  },
+  {
+    name: 'Mozilla',
+    hosts: 'outgoing.prod.mozaws.net prod.outgoing.prod.webservices.mozgcp.net',
+    path: /^\/v1\/[\da-f]+\//,
+    readTarget: createPathReader(/^\/v1\/[\da-f]+\/(.+)/),
+  },
+];
