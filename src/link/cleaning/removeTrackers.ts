@@ -4,7 +4,7 @@ import { isSubscriptionPage } from './isSubscriptionPage';
 import { getPairMatcher } from './pairMatcher';
 import { GENERAL_KEYS, RECIPIENT_KEYS } from './rules/generalTrackers';
 import { SITE_RULES } from './rules/siteRules';
-import type { SiteRule } from './rules/types';
+import type { KeyList, SiteRule } from './rules/types';
 
 const findSiteRules = createHostLookup(SITE_RULES);
 
@@ -45,7 +45,8 @@ function getKeptPairs(url: RawUrl, pairs: QueryPair[], siteRules: SiteRule[]): Q
 
   let contentPairs = omitPairs(remainingPairs, RECIPIENT_KEYS);
   for (const rule of siteRules) {
-    if (!rule.path || rule.path.test(url.path)) contentPairs = omitPairs(contentPairs, rule.keys);
+    if (rule.path && !rule.path.test(url.path)) continue;
+    contentPairs = omitPairs(contentPairs, rule.keys, rule.keptPair);
   }
 
   // A subscription page may find its subscriber by a recipient key or by one of the site's keys.
@@ -54,7 +55,7 @@ function getKeptPairs(url: RawUrl, pairs: QueryPair[], siteRules: SiteRule[]): Q
   return needsRemainingPairs ? remainingPairs : contentPairs;
 }
 
-function omitPairs(pairs: QueryPair[], keyList: string): QueryPair[] {
+function omitPairs(pairs: QueryPair[], keyList: KeyList, keptPair?: RegExp): QueryPair[] {
   const isListed = getPairMatcher(keyList);
-  return pairs.filter((pair) => !isListed(pair));
+  return pairs.filter((pair) => !isListed(pair) || keptPair?.test(pair.text));
 }

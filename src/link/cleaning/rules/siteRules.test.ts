@@ -16,6 +16,7 @@ describe('site rules', () => {
       'https://www.bilibili.com/video/BV1?p=2&t=5',
     ],
     ['https://x.com/name/status/1?s=20&t=a', 'https://x.com/name/status/1'],
+    ['https://x.com/name/status/1?s=20&t=90', 'https://x.com/name/status/1?t=90'],
     [
       'https://www.facebook.com/a/posts/1?comment_id=2&__cft__[0]=a',
       'https://www.facebook.com/a/posts/1?comment_id=2',

@@ -5,7 +5,7 @@ export const SOCIAL_RULES: SiteRule[] = [
   // Worldwide
   {
     hosts: '*.facebook.com fb.watch',
-    keys: `__cft__* __xts__* __tn__ _ft_ _rdc _rdr acontext comment_tracking dti eav eid extid
+    keys: `__cft__* __xts__* __tn__ _ft_ _rdc _rdr acontext comment_tracking dti eav extid
       fref hc_location hc_ref notif_id notif_t paipv rdid ref refid refsrc referral_code
       referral_story_type sfnsn share_url tracking wtsid`,
   },
@@ -16,6 +16,8 @@ export const SOCIAL_RULES: SiteRule[] = [
       fixupx.com`,
     path: /^\/(?!account\/|i\/(?:u|redirect)$)/,
     keys: 's t cn cxt src refsrc ref_url twgr twcamp twterm twcon',
+    // A numeric `t` is a video's start time; the tracker is a token.
+    keptPair: /^t=\d+$/,
   },
   {
     hosts: '*.reddit.com redd.it',

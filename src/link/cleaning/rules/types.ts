@@ -13,6 +13,8 @@ export type SiteRule = {
   /** Limits the rule to matching paths, for keys that select content elsewhere on the site. */
   path?: RegExp;
   keys: KeyList;
+  /** Matches a `key=value` pair that stays although `keys` lists its key. */
+  keptPair?: RegExp;
   /** A tracker inside the path. `pattern` is global, and `name` is reported as its key. */
   pathTracker?: { name: string; pattern: RegExp };
 };
