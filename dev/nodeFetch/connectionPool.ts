@@ -39,7 +39,11 @@ export function createConnectionPool({ resolveEndpoint, extraCaCertificate }: Co
       method: request.method,
       // `pathname + search` would drop the "?" of an empty query.
       path: request.url.slice(url.origin.length),
-      headers: { Host: url.host, 'Accept-Encoding': 'gzip, deflate, br', ...request.headers },
+      headers: {
+        Host: url.host,
+        'Accept-Encoding': 'gzip, deflate, br',
+        ...encodeHeaders(request.headers),
+      },
       maxHeaderSize: MAX_HEADER_BYTE_COUNT,
       signal,
     });
@@ -63,6 +67,13 @@ export function createConnectionPool({ resolveEndpoint, extraCaCertificate }: Co
   }
 
   return { openResponse };
+}
+
+/** Node writes headers as Latin-1, so each character of a result is one UTF-8 byte. */
+function encodeHeaders(headers: Record<string, string>): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(headers).map(([name, value]) => [name, Buffer.from(value).toString('latin1')]),
+  );
 }
 
 function getDefaultPort(url: URL): number {

@@ -21,7 +21,7 @@ export function createNodeFetch(options: ConnectionOptions = {}): FetchNoRedirec
       const response = await connectionPool.openResponse(request, controller.signal);
       return {
         status: Number(response.statusCode),
-        headers: getHeaderPairs(response),
+        headerLines: getHeaderLines(response),
         ...(await readBodySnippet(request, response)),
       };
     } finally {
@@ -37,8 +37,10 @@ export function createNodeFetch(options: ConnectionOptions = {}): FetchNoRedirec
   return createFetchNoRedirect({ sendRequest, cancelRequest });
 }
 
-function getHeaderPairs(response: IncomingMessage): HttpResponse['headers'] {
-  return Object.entries(response.headersDistinct).flatMap(([name, values = []]) =>
-    values.map((value): [string, string] => [name, value]),
+function getHeaderLines(response: IncomingMessage): Uint8Array {
+  const lines = Object.entries(response.headersDistinct).flatMap(([name, values = []]) =>
+    values.map((value) => `${name}:${value}`),
   );
+  // Node decodes headers as Latin-1, so this restores the bytes that the server sent.
+  return Buffer.from(lines.join('\n'), 'latin1');
 }
