@@ -46,11 +46,11 @@ async function startFakeBlog(port: number): Promise<void> {
 
 function startRealBlog(port: number): void {
   const serverDirectory = path.join(PROJECT_DIRECTORY, 'server');
-  execFileSync(process.execPath, ['--import=tsx', 'src/publish.ts'], {
+  execFileSync(process.execPath, ['--import=tsx', 'src/commands/publish.ts'], {
     cwd: serverDirectory,
     stdio: 'inherit',
   });
-  startChildProcess(['--import=tsx', 'src/start.ts'], serverDirectory, {
+  startChildProcess(['--import=tsx', 'src/commands/start.ts'], serverDirectory, {
     HOST: BLOG_HOST,
     PORT: String(port),
   });

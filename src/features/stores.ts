@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { type ExtractState, type StoreApi, useStore } from 'zustand';
+import { type ExtractState, useStore } from 'zustand';
 
 import type { Database } from '../database/database';
 import type { Stores } from './createStores';
@@ -17,7 +17,7 @@ export function useAppData(): AppData {
 function createStoreHook<Name extends keyof Stores>(name: Name) {
   type State = ExtractState<Stores[Name]>;
   return function useSelection<Selection>(selector: (state: State) => Selection): Selection {
-    return useStore(useAppData().stores[name] as StoreApi<State>, selector);
+    return useStore(useAppData().stores[name], selector);
   };
 }
 

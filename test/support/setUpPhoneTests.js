@@ -13,3 +13,15 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
   }
   return { __esModule: true, default: Modal };
 });
+
+/**
+ * @exodus/bytes takes a global Buffer to mean Node and its full TextDecoder. Hermes has no Buffer,
+ * so the package is loaded without one and uses the decoders that it uses on the phone.
+ */
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const encoding = jest.requireActual('@exodus/bytes/encoding.js');
+  globalThis.Buffer = Buffer;
+  return encoding;
+});
