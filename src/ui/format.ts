@@ -16,9 +16,14 @@ const MONTH_NAMES = [
   'December',
 ];
 
+/** @example formatNumber(1200) // '1,200' */
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-GB');
+}
+
 /** @example formatCount(1200, 'code') // '1,200 codes' */
 export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-GB')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** @example formatLongDate('2026-03-02T12:00:00Z') // '2 March 2026' */
