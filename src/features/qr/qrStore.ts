@@ -15,13 +15,17 @@ type Dependencies = {
 };
 
 /** The functions that write to the database reject if the write fails, and change nothing. */
-export type QrState = ListSlice & {
+type QrState = ListSlice & {
   form: QrForm;
   formError: QrFormError | null;
+  /** Increases each time the app, not the user, replaces the form's fields. */
+  formRevision: number;
   /** The last deleted code, which `undoDelete` restores. It exists only in memory. */
   deletedCode: QrCode | null;
 
   updateForm(fields: Partial<QrForm>): void;
+  /** Selects the type of `payload` and replaces the fields of that type. */
+  fillForm(payload: QrPayload): void;
   /** Saves the form's code and returns its id, or sets `formError` and returns null. */
   submitForm(): Promise<string | null>;
   /** Saves a validated payload, reusing an identical one. Returns the record's id. */
@@ -40,9 +44,15 @@ export function createQrStore({ database, services }: Dependencies) {
     ...createListSlice(database, set, get),
     form: EMPTY_FORM,
     formError: null,
+    formRevision: 0,
     deletedCode: null,
 
     updateForm: (fields) => set({ form: { ...get().form, ...fields }, formError: null }),
+
+    fillForm(payload) {
+      get().updateForm(getFormFields(payload));
+      set({ formRevision: get().formRevision + 1 });
+    },
 
     async submitForm() {
       const validation = validateQrForm(get().form);
@@ -51,7 +61,7 @@ export function createQrStore({ database, services }: Dependencies) {
         return null;
       }
       const id = await get().saveCode(validation.payload);
-      get().updateForm(getFormFields({ type: validation.payload.type, content: '' }));
+      get().fillForm({ type: validation.payload.type, content: '' });
       return id;
     },
 

@@ -45,3 +45,11 @@ export function hasInput(form: QrForm, type: QrType): boolean {
 export function isOpenNetwork(form: QrForm): boolean {
   return form.ssid !== '' && form.isOpenNetwork;
 }
+
+/** Whether filling `form` with `payload` would overwrite different input. */
+export function hasOtherInput(form: QrForm, payload: QrPayload): boolean {
+  const { type } = payload;
+  const filledForm = { ...form, ...getFormFields(payload) };
+  const isChanged = filledForm[type] !== form[type] || filledForm.ssid !== form.ssid;
+  return hasInput(form, type) && isChanged;
+}

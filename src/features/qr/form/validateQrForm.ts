@@ -1,4 +1,5 @@
 import { parseWebAddress } from '../../../link/input/parseWebAddress';
+import { formatCount } from '../../../ui/format';
 import {
   countCharacters,
   countUtf8Bytes,
@@ -15,7 +16,7 @@ export type QrFormError = { field: QrType | 'ssid'; message: string };
 
 type QrValidation = { kind: 'valid'; payload: QrPayload } | ({ kind: 'invalid' } & QrFormError);
 
-const MAX_CHARACTERS = `${MAX_CHARACTER_COUNT.toLocaleString('en-US')} characters`;
+const MAX_CHARACTERS = formatCount(MAX_CHARACTER_COUNT, 'character');
 
 const MESSAGES = {
   emptyUrl: 'Enter a website address.',

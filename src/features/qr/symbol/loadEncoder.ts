@@ -1,8 +1,10 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 import type { QRCodeProps } from 'react-native-qrcode-svg';
+import type Svg from 'react-native-svg';
 
 type Encoder = {
-  QRCode: ComponentType<QRCodeProps>;
+  /** `getRef` becomes the `ref` of the SVG, though the package types it as a callback only. */
+  QRCode: ComponentType<Omit<QRCodeProps, 'getRef'> & { getRef?: Ref<Svg> }>;
   /** `create` of the `qrcode` package, which `QRCode` encodes with. */
   createSymbol(
     content: string,

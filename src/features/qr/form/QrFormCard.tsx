@@ -1,0 +1,43 @@
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { useQrStore } from '../../stores';
+import { useOpenSavedCode } from '../useOpenSavedCode';
+import { NoteField } from './NoteField';
+import { PasswordFields } from './PasswordFields';
+import { hasInput } from './qrForm';
+import { TypeSelector } from './TypeSelector';
+import { WebsiteField } from './WebsiteField';
+
+export function QrFormCard() {
+  const type = useQrStore((state) => state.form.type);
+  const isEmpty = useQrStore(({ form }) => !hasInput(form, form.type));
+  const formRevision = useQrStore((state) => state.formRevision);
+  const updateForm = useQrStore((state) => state.updateForm);
+  const submitForm = useQrStore((state) => state.submitForm);
+  const openSavedCode = useOpenSavedCode();
+  const generateCode = () => void openSavedCode(submitForm);
+
+  return (
+    <Card variant="form" isRaised>
+      <TypeSelector selectedType={type} onSelect={(newType) => updateForm({ type: newType })} />
+      {type === 'url' && <WebsiteField onSubmit={generateCode} />}
+      {/* The key masks the field again when the app replaces the password. */}
+      {type === 'password' && <PasswordFields key={formRevision} onSubmit={generateCode} />}
+      {type === 'text' && <NoteField />}
+      {/* A press on the disabled button reaches this view, so that the field says what is missing. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={generateCode}
+        style={isEmpty && styles.pressInterceptor}
+      >
+        <Button label="Generate" icon={QrCodeIcon} isDisabled={isEmpty} onPress={generateCode} />
+      </Pressable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ pressInterceptor: { pointerEvents: 'box-only' } });

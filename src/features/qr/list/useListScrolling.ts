@@ -1,0 +1,37 @@
+import { useScrollToTop } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type FlatList, type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+
+import { SIZE } from '../../../ui/tokens';
+import { useQrStore } from '../../stores';
+import type { QrCode } from '../qrCode';
+
+/** Scrolls the QR tab's list to the form when the app fills it, and to the results of a search. */
+export function useListScrolling() {
+  const formRevision = useQrStore((state) => state.formRevision);
+  const isSearching = useQrStore((state) => state.query !== '');
+  const windowHeight = useWindowDimensions().height;
+  const listRef = useRef<FlatList<QrCode>>(null);
+  const [savedCodesY, setSavedCodesY] = useState(0);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [formRevision]);
+
+  // Below the form, the keyboard would cover the results. The compact title bar covers the top.
+  const searchOffset = savedCodesY - SIZE.touchTarget;
+  const scrollToResults = useEffectEvent(() =>
+    listRef.current?.scrollToOffset({ offset: searchOffset }),
+  );
+  useEffect(() => {
+    if (isSearching) scrollToResults();
+  }, [isSearching]);
+
+  return {
+    listRef,
+    onSavedCodesLayout: (event: LayoutChangeEvent) => setSavedCodesY(event.nativeEvent.layout.y),
+    /** While searching, keeps the search field in place however few rows match. */
+    minContentHeight: isSearching ? searchOffset + windowHeight : undefined,
+  };
+}
