@@ -1,0 +1,34 @@
+import { pressButton } from '../support/actions';
+import { openWithHistory } from './checkScenes';
+import type { Scenes } from './scene';
+
+export const SHELL_SCENES: Scenes = {
+  async settings(page) {
+    await page.goto('/');
+    await pressButton(page, 'Settings');
+  },
+  async 'settings-delete-confirmation'(page) {
+    await openWithHistory(page);
+    await pressButton(page, 'Settings');
+    await pressButton(page, 'Delete all local data');
+  },
+  async 'error-unknown-route'(page) {
+    await page.goto('/unknown');
+    await page.getByText('This page doesn’t exist').waitFor();
+  },
+  async 'error-database'(page) {
+    await page.route('**/*.wasm', (route) => route.abort());
+    await page.goto('/');
+    await page.getByText('Your saved data couldn’t be opened').waitFor();
+  },
+  async 'error-render'(page) {
+    await page.addInitScript(() => {
+      // The history's section of the Check screen formats a count while it renders.
+      Number.prototype.toLocaleString = () => {
+        throw new Error('Simulated render error.');
+      };
+    });
+    await page.goto('/');
+    await page.getByText('Something went wrong').waitFor();
+  },
+};
