@@ -2,8 +2,10 @@ import type { Warning } from '../types';
 import type { ParsedUrl } from '../url';
 import { createWarning } from './createWarning';
 import { formatSiteText } from './formatSiteText';
-import { decodeHostname, isIpHostname, splitHostname } from './hostname';
+import { decodeHostname, splitHostname } from './hostname';
 
+/** The URL parser has already converted every other spelling of an address to one of these. */
+const IP_HOSTNAME = /^(?:\[.+\]|\d{1,3}(?:\.\d{1,3}){3})$/;
 /** The large TLDs with the highest phishing rates in Interisle's Phishing Landscape 2025. */
 const HIGH_ABUSE_TLDS = ['bond', 'cfd', 'icu', 'lol', 'pro', 'sbs', 'top', 'vip', 'xin'];
 const FILE_EXTENSION_TLDS = ['mov', 'zip'];
@@ -26,7 +28,7 @@ function findUserinfoWarning({ username, password, hostname }: ParsedUrl): Warni
 }
 
 function findIpHostWarning({ hostname }: ParsedUrl): Warning | null {
-  if (!isIpHostname(hostname)) return null;
+  if (!IP_HOSTNAME.test(hostname)) return null;
   return createWarning('IP_HOST', `${hostname} doesn’t tell you who runs the site.`, hostname);
 }
 

@@ -1,7 +1,8 @@
 import { isShortenerHost, isShortenerWarningPage } from '../shorteners/shorteners';
 import type { Warning } from '../types';
 import { getRegistrableDomain, type ParsedUrl } from '../url';
-import { unwrapUrl } from '../wrappers/unwrapUrl';
+import { splitWebUrl } from '../wrappers/rawUrl';
+import { findWrapperRule } from '../wrappers/unwrapUrl';
 import { getBlockingWarningCode } from './blocking/getBlockingWarningCode';
 import type { CheckEvidence } from './checkEvidence';
 import { createWarning } from './createWarning';
@@ -60,5 +61,8 @@ function findDomainChangeWarning(hops: ParsedHop[], finalUrl: ParsedUrl): Warnin
 }
 
 function isExpectedToChangeDomain({ url, parsedUrl }: ParsedHop): boolean {
-  return isShortenerHost(parsedUrl.hostname) || unwrapUrl(url)?.isMailSecurity === true;
+  if (isShortenerHost(parsedUrl.hostname)) return true;
+  // The rule also matches a wrapper whose target could not be decoded and was requested instead.
+  const rawUrl = splitWebUrl(url);
+  return rawUrl !== null && findWrapperRule(rawUrl)?.isMailSecurity === true;
 }

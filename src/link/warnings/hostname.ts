@@ -8,11 +8,6 @@ export function splitHostname(hostname: string): string[] {
   return hostname.split('.').filter((label) => label !== '');
 }
 
-/** Expects the `hostname` of a parsed web URL, in which every IP spelling is already canonical. */
-export function isIpHostname(hostname: string): boolean {
-  return hostname.startsWith('[') || /^\d+\.\d+\.\d+\.\d+$/.test(hostname);
-}
-
 /**
  * Returns the spelling that a reader sees. A label that is not valid Punycode stays as it is.
  *

@@ -18,7 +18,7 @@ export function createVocabulary(words: string[]): Vocabulary {
 }
 
 /** Splits at punctuation and between letters and digits. */
-export function splitIntoParts(text: string): string[] {
+function splitIntoParts(text: string): string[] {
   return text.match(/\d+|[a-z\u0080-\uffff]+/g) ?? [];
 }
 

@@ -2,9 +2,10 @@ import type { WordList } from '../../wrappers/hostIndex';
 
 /** Actions that a mailed link performs once: reset, confirm, accept and unsubscribe. */
 export const ONE_TIME_ACTIONS: WordList = `
-  activate activation approve confirm confirmation deactivate disable doubleoptin forgot invitation
-  invitations invite lostpassword optin optout password passwords passwd reactivate recover recovery
-  reset unlock unsub unsubscribe unsubscribes unsubscription validate validation verification verify
+  accept activate activation approve confirm confirmation deactivate disable doubleoptin forgot
+  invitation invitations lostpassword optin optout passwd password passwords reactivate recover
+  recovery reset unlock unsub unsubscribe unsubscribes unsubscription validate validation
+  verification verify
   abbestellen abmelden abmeldung aktivieren aktivierung austragen bestaetigen bestaetigung
   bestatigen bestätigen kennwort passwort verifizieren zuruecksetzen zurucksetzen zurücksetzen
   activer confirmer desabonnement desabonner desinscription desinscrire motdepasse
@@ -18,8 +19,7 @@ export const ONE_TIME_ACTIONS: WordList = `
   aktivera aterstall avregistrera bekrafta losenord afmeld avmeld bekraeft bekreft
   aktivace heslo odhlasit potvrdit aktivasyon dogrula dogrulama sifirla sifirlama sifre
   aktivasi konfirmasi verifikasi
-  активация отписаться отписка пароль пароля подтвердить подтверждение сброс
-  kaijo taikai jihuo tuiding yanzheng`;
+  активация отписаться отписка пароль пароля подтвердить подтверждение сброс`;
 
 /** An ordinary sign-in page has these words too, so they need stronger evidence of a token. */
 export const SIGN_IN_ACTIONS: WordList = `
@@ -28,13 +28,13 @@ export const SIGN_IN_ACTIONS: WordList = `
 
 /** Words that accompany an action in a route name, as in "confirm_new_email". */
 export const ROUTE_QUALIFIERS: WordList = `
-  accept account action address all asp aspx by cfm change check click code complete create device
-  do edit email emails from hash htm html jsp key link list mail mailing me member my new newsletter
-  one page php registration request set signup subscriber subscription to token update user users
-  with wp your
+  account action address all asp aspx by cfm change check click code complete create device
+  do edit email emails from hash htm html invite jsp key link list mail mailing me member my new
+  newsletter one page php registration request set signup subscriber subscription to token update
+  user users with wp your
   compte conta correo cuenta darse de konto mi mon`;
 
 /** Path segments of public content, where a long identifier is not a secret. */
 export const CONTENT_SEGMENTS: WordList = `
   article articles blob category commit docs dp faq gist help issues item kb product products pull
-  questions tag tags topic topics tree video videos watch wiki`;
+  questions status tag tags topic topics tree video videos watch wiki`;

@@ -1,6 +1,6 @@
-import { fromByteArray, parse, type IPv4, type IPv6 } from 'ipaddr.js';
+import { fromByteArray, isValid, parse, type IPv4, type IPv6 } from 'ipaddr.js';
 
-import { isIpHostname, splitHostname } from '../hostname';
+import { splitHostname } from '../hostname';
 
 /** ipaddr.js range names whose addresses stay on the device or its local network. */
 const PRIVATE_RANGES = [
@@ -28,14 +28,13 @@ const PRIVATE_SUFFIX =
  */
 export function isPrivateHostname(hostname: string): boolean {
   const labels = splitHostname(hostname);
-  const relativeHostname = labels.join('.');
-  if (isIpHostname(relativeHostname)) return isPrivateAddress(relativeHostname);
+  const host = labels.join('.').replace(/^\[|\]$/g, '');
+  if (isValid(host)) return isPrivateAddress(parse(host));
   // A name without a dot, such as "localhost" or "router", resolves only on a local network.
-  return labels.length === 1 || PRIVATE_SUFFIX.test(relativeHostname);
+  return labels.length === 1 || PRIVATE_SUFFIX.test(host);
 }
 
-function isPrivateAddress(hostname: string): boolean {
-  const address = parse(hostname.replace(/[[\]]/g, ''));
+function isPrivateAddress(address: IPv4 | IPv6): boolean {
   return PRIVATE_RANGES.includes((getEmbeddedIpv4(address) ?? address).range());
 }
 

@@ -11,9 +11,11 @@ type Parameter = { name: string; value: string };
 
 /** Names of a parameter that holds a secret, such as "token", "oobCode" and "token_hash". */
 const SECRET_NAME = /(?:token|code|key|hash|secret|ticket|jwt|otp|signature)$|^(?:sig|tok|tkn)$/i;
-/** Names of the long values that ordinary sign-in pages carry: OAuth, SAML, CSRF and sessions. */
+/** Names of the long values that ordinary sign-in pages carry: OAuth, CSRF and sessions. */
 const NON_SECRET_NAME =
-  /csrf|xsrf|authenticity|client|tenant|challenge|saml|session|state$|^nonce$|^(?:api|app|site)_?key$/i;
+  /csrf|xsrf|authenticity|client|tenant|challenge|session|state$|^nonce$|^(?:api|app|site)_?key$/i;
+/** Parameters that start an OAuth or SAML sign-in, which a browser can start again. */
+const AUTHORIZATION_REQUEST_NAME = /^(?:response_type|oauth_token|SAMLRequest)$/;
 /** Parameters that select the action of a generic endpoint, as in "?mode=resetPassword". */
 const ACTION_SELECTOR_NAME =
   /^(?:a|act|action|cmd|do|mode|op|operation|p|page|route|task|type|view)$/i;
@@ -30,7 +32,7 @@ const getContentSegments = createLazyValue(() => new Set(splitWordList(CONTENT_S
 export function isSingleUseLink(url: ParsedUrl): boolean {
   const segments = url.pathname.split('/').map(decodePercentEscapes);
   const parameters = Array.from(url.searchParams, ([name, value]) => ({ name, value }));
-  // Unsubscribe links can have a token as the whole query.
+  // A token can also be a name with no value, as in "/unsubscribe?9f8e7d6c5b4a39281706f5e4".
   const queryTokens = parameters.filter(
     ({ name, value }) => isLongToken(value || name) && !NON_SECRET_NAME.test(name),
   );
@@ -39,32 +41,41 @@ export function isSingleUseLink(url: ParsedUrl): boolean {
 
   const actions = listActions(url.hostname, segments, parameters);
   const secrets = queryTokens.filter(({ name }) => SECRET_NAME.test(name));
-  if (secrets.some(({ name }) => actions.length > 0 || isOneTimeSecretName(name))) return true;
+  if (secrets.some(({ name }) => actions.length > 0 || isActionSecretName(name))) return true;
 
-  if (segments.some((segment) => getContentSegments().has(segment))) return false;
-  if (hasTokenAfterSignInSegment(segments)) return true;
-  const hasOneTimeRoute = actions.some(({ kind, isExact }) => kind === 'oneTime' && isExact);
-  return hasOneTimeRoute && (hasPathToken || hasTokenBesidesTrackers(url, queryTokens));
+  // A token that is not named as a secret could be a public identifier, so the route must be exact.
+  const exactActions = actions.filter(({ isExact }) => isExact);
+  if (exactActions.length === 0 || isContentPath(segments)) return false;
+  if (exactActions.every(({ kind }) => kind === 'signIn')) return hasTokenAfterAction(segments);
+  return hasPathToken || hasTokenBesidesTrackers(url, queryTokens);
 }
 
-/** Returns the actions that the first host label, the path and the action selectors name. */
+/** Returns the actions that the first subdomain label, the path and the action selectors name. */
 function listActions(hostname: string, segments: string[], parameters: Parameter[]): Action[] {
-  const subdomainLabels = hostname.split('.').slice(0, -2).slice(0, 1);
+  const [subdomainLabel = ''] = hostname.split('.').slice(0, -2);
   const selectorValues = parameters
     .filter(({ name }) => ACTION_SELECTOR_NAME.test(name))
     .map(({ value }) => value);
-  return [...subdomainLabels, ...segments, ...selectorValues]
+  const actions = [subdomainLabel, ...segments, ...selectorValues]
     .map(parseAction)
     .filter((action) => action !== null);
+  const isAuthorizationRequest = parameters.some(({ name }) =>
+    AUTHORIZATION_REQUEST_NAME.test(name),
+  );
+  return isAuthorizationRequest ? actions.filter(({ kind }) => kind !== 'signIn') : actions;
 }
 
 /** Matches a name that states the action itself, such as "reset_password_token" or "loginToken". */
-function isOneTimeSecretName(name: string): boolean {
+function isActionSecretName(name: string): boolean {
   // "auth_token" and "auth_key" grant repeated access to feeds and media files.
   return parseAction(name.replace(/^auth/i, ''))?.isExact === true;
 }
 
-function hasTokenAfterSignInSegment(segments: string[]): boolean {
+function isContentPath(segments: string[]): boolean {
+  return segments.some((segment) => getContentSegments().has(segment));
+}
+
+function hasTokenAfterAction(segments: string[]): boolean {
   return segments.some(
     (segment, index) => isRandomToken(segments[index + 1] ?? '') && parseAction(segment)?.isExact,
   );

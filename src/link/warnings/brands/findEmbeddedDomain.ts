@@ -3,24 +3,37 @@ import { createLazyValue } from '../createLazyValue';
 import { getBrandNames } from './brandNames';
 import type { UnownedHost } from './parseUnownedHost';
 
+type KnownDomain = {
+  domain: string;
+  /** True if hyphens can replace its dots: "apple-com" and "trezor-io", but not "post-ch". */
+  matchesWithHyphens: boolean;
+};
+
 /** The most labels and hyphenated parts in an indexed domain, as in "cra-arc.gc.ca". */
 const MAX_PART_COUNT = 4;
-/** Domains that are recognisable with hyphens for dots too, unlike "post-at" or "x-com". */
+/** A name of three or more characters and an ending that reads as a domain even after a hyphen. */
 const UNMISTAKABLE_DOMAIN = /^[^.]{3,}\.(?:com|gov|(?:co|com|gouv|gov)\.[a-z]{2})$/;
 
 /** Returns the domains that people recognise, keyed by their parts joined with dots. */
-const getRecognisableDomains = createLazyValue(() => {
-  const domains = new Map<string, string>();
+const getKnownDomains = createLazyValue(() => {
+  const knownDomains = new Map<string, KnownDomain>();
   for (const { text, brand } of getBrandNames().values()) {
-    splitWordList(brand.domains).forEach((domain, index) => {
-      // Secondary domains such as "m.me" or "aka.ms" would match ordinary subdomains.
-      const isRecognisable =
-        index === 0 || domain.startsWith(`${text}.`) || domain.endsWith('.com');
-      if (isRecognisable) domains.set(domain.replaceAll('-', '.'), domain);
-    });
+    for (const [index, domain] of splitWordList(brand.domains).entries()) {
+      const isPrimary = index === 0;
+      // Other domains, such as "m.me" or "aka.ms", would match ordinary subdomains.
+      if (!isPrimary && !domain.startsWith(`${text}.`) && !domain.endsWith('.com')) continue;
+      const matchesWithHyphens =
+        UNMISTAKABLE_DOMAIN.test(domain) || (isPrimary && hasDistinctiveLabel(domain));
+      knownDomains.set(domain.replaceAll('-', '.'), { domain, matchesWithHyphens });
+    }
   }
-  return domains;
+  return knownDomains;
 });
+
+function hasDistinctiveLabel(domain: string): boolean {
+  const [label = ''] = domain.split('.');
+  return getBrandNames().get(label)?.isDistinctive === true;
+}
 
 /**
  * Returns the brand's domain that `host` contains in front of its own suffix.
@@ -36,10 +49,9 @@ export function findEmbeddedDomain({ subdomainLabels, domainLabel }: UnownedHost
     let key = firstPart;
     for (const part of parts.slice(index + 1, index + MAX_PART_COUNT)) {
       key = `${key}.${part}`;
-      const domain = getRecognisableDomains().get(key);
-      if (domain && (text.startsWith(domain, offset) || UNMISTAKABLE_DOMAIN.test(domain))) {
-        return domain;
-      }
+      const known = getKnownDomains().get(key);
+      if (known && (known.matchesWithHyphens || text.startsWith(known.domain, offset)))
+        return known.domain;
     }
     offset += firstPart.length + 1;
   }

@@ -2,7 +2,7 @@ const LATIN_LETTERS = /\p{Script=Latin}/gu;
 const CYRILLIC_OR_GREEK_LETTERS = /[\p{Script=Cyrillic}\p{Script=Greek}]/gu;
 const GREEK_LETTER = /\p{Script=Greek}/u;
 
-export type ForeignLetter = { letter: string; script: 'Cyrillic' | 'Greek' | 'Latin' };
+type ForeignLetter = { letter: string; script: 'Cyrillic' | 'Greek' | 'Latin' };
 
 /**
  * If `label` mixes Latin with Cyrillic or Greek, returns the first letter of its less frequent

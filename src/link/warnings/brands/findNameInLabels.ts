@@ -2,19 +2,12 @@ import { splitWordList } from '../../wrappers/hostIndex';
 import { createLazyValue } from '../createLazyValue';
 import { createVocabulary, splitIntoWords, type Word } from '../splitIntoWords';
 import { getBrandNames, type BrandName } from './brandNames';
-import { BRAND_CATEGORIES } from './data/brandCategories';
-import { ACCOUNT_KEYWORDS, NEUTRAL_WORDS, REGION_CODES, SERVICE_KEYWORDS } from './data/hostWords';
+import { NEUTRAL_WORDS, REGION_CODES } from './data/hostWords';
+import { getAccountKeywords, getAllKeywords } from './keywords';
 import type { UnownedHost } from './parseUnownedHost';
 
 /** A shorter ambiguous name must follow a separator, or "accounting" would contain "ing". */
 const MIN_JOINED_NAME_LENGTH = 4;
-
-const getAccountKeywords = createLazyValue(() => new Set(splitWordList(ACCOUNT_KEYWORDS)));
-
-const getAllKeywords = createLazyValue(() => {
-  const categoryKeywords = BRAND_CATEGORIES.map(({ keywords }) => keywords);
-  return new Set([ACCOUNT_KEYWORDS, SERVICE_KEYWORDS, ...categoryKeywords].flatMap(splitWordList));
-});
 
 const getNeutralWords = createLazyValue(
   () => new Set([NEUTRAL_WORDS, REGION_CODES].flatMap(splitWordList)),

@@ -55,8 +55,7 @@ const getCountryDomainLabels = createLazyValue(() => {
  * @example parseUnownedHost('www.paypal.de') // null
  */
 export function parseUnownedHost(hostname: string): UnownedHost | null {
-  const encodedLabels = splitHostname(hostname);
-  const relativeHostname = encodedLabels.join('.');
+  const relativeHostname = splitHostname(hostname).join('.');
   // Without private suffixes: "github.io" for "alice.github.io".
   const { domain: icannDomain, publicSuffix } = parse(relativeHostname, { extractHostname: false });
   if (icannDomain === null || publicSuffix === null) return null;
@@ -66,17 +65,15 @@ export function parseUnownedHost(hostname: string): UnownedHost | null {
   const labels = splitHostname(decodeHostname(relativeHostname));
   const domainLabelIndex = labels.length - splitHostname(domain).length;
   const domainLabel = labels[domainLabelIndex] ?? '';
+  const subdomainLabels = labels.slice(0, domainLabelIndex);
+  // The extra label covers "amazon.com.be", whose suffix is not on the Public Suffix List.
+  const ownerNames = [publicSuffix, domain, `${subdomainLabels.at(-1) ?? ''}.${domain}`];
   const isOwned =
-    getOwnedDomains().has(domain) ||
-    getOwnedDomains().has(publicSuffix) ||
+    ownerNames.some((name) => getOwnedDomains().has(name)) ||
     (domain === icannDomain && isPresumablyOwned(domainLabel, publicSuffix));
   if (isOwned) return null;
 
-  return {
-    subdomainLabels: labels.slice(0, domainLabelIndex),
-    domainLabel,
-    isTenantHost: getTenantDomains().has(icannDomain),
-  };
+  return { subdomainLabels, domainLabel, isTenantHost: getTenantDomains().has(icannDomain) };
 }
 
 /** Matches a brand's country domains, and its exact name under .com, .net and .org. */

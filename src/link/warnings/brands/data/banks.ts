@@ -120,7 +120,7 @@ export const BANKS: BrandCategory = {
     { title: 'HDFC Bank', names: 'hdfcbank hdfc', domains: 'hdfcbank.com hdfc.com' },
     { title: 'HSBC', names: 'hsbc', domains: 'hsbc.com hsbc.co.uk hsbc hsbc.net hsbcnet.com' },
     { title: 'Huntington Bank', names: 'huntingtonbank', domains: 'huntington.com' },
-    { title: 'ICBC', ambiguousNames: 'icbc', domains: 'icbc.com.cn icbc.com' },
+    { title: 'ICBC', ambiguousNames: 'icbc', domains: 'icbc.com.cn' },
     { title: 'ICICI Bank', names: 'icicibank icici', domains: 'icicibank.com' },
     {
       title: 'ING',
@@ -163,11 +163,7 @@ export const BANKS: BrandCategory = {
     { title: 'MUFG', names: 'mufg', domains: 'mufg.jp' },
     { title: 'N26', ambiguousNames: 'n26', domains: 'n26.com' },
     { title: 'NAB', ambiguousNames: 'nab', domains: 'nab.com.au' },
-    {
-      title: 'Nationwide',
-      ambiguousNames: 'nationwide',
-      domains: 'nationwide.co.uk nationwide.com',
-    },
+    { title: 'Nationwide', ambiguousNames: 'nationwide', domains: 'nationwide.co.uk' },
     { title: 'NatWest', names: 'natwest', domains: 'natwest.com natwestgroup.com nwolb.com' },
     {
       title: 'Navy Federal',
@@ -177,7 +173,7 @@ export const BANKS: BrandCategory = {
     { title: 'Nordea', names: 'nordea', domains: 'nordea.com nordea.fi nordea.se' },
     { title: 'Nubank', names: 'nubank', domains: 'nubank.com.br' },
     { title: 'OCBC', names: 'ocbc', domains: 'ocbc.com' },
-    { title: 'PKO Bank Polski', names: 'pkobp ipko', domains: 'pkobp.pl ipko.pl ipko.com' },
+    { title: 'PKO Bank Polski', names: 'pkobp ipko', domains: 'pkobp.pl ipko.pl' },
     { title: 'PNC', names: 'pncbank', ambiguousNames: 'pnc', domains: 'pnc.com pncbank.com' },
     { title: 'Postbank', names: 'postbank', domains: 'postbank.de' },
     { title: 'PostFinance', names: 'postfinance', domains: 'postfinance.ch' },

@@ -20,7 +20,7 @@ export const CARRIERS: BrandCategory = {
     {
       title: 'Correos',
       ambiguousNames: 'correos',
-      domains: 'correos.es correos.com correos.cl correosexpress.com',
+      domains: 'correos.es correos.com correosexpress.com',
     },
     { title: 'CTT', ambiguousNames: 'ctt', domains: 'ctt.pt' },
     { title: 'Deutsche Post', names: 'deutschepost', domains: 'deutschepost.de deutschepost.com' },

@@ -40,7 +40,7 @@ export const GOVERNMENT_SERVICES: BrandCategory = {
     },
     { title: 'INPS', ambiguousNames: 'inps', domains: 'inps.it' },
     { title: 'IRS', ambiguousNames: 'irs', domains: 'irs.gov' },
-    { title: 'myGov', names: 'mygov', domains: 'my.gov.au mygov.in mygov.scot' },
+    { title: 'myGov', ambiguousNames: 'mygov', domains: 'my.gov.au' },
     { title: 'NHS', ambiguousNames: 'nhs', domains: 'nhs.uk nhs.net' },
     { title: 'Receita Federal', names: 'receitafederal', domains: 'receita.fazenda.gov.br' },
     { title: 'Singpass', names: 'singpass', domains: 'singpass.gov.sg' },

@@ -31,6 +31,6 @@ export const REGION_CODES: WordList = `
 
 /** Real words and names that a brand's name becomes through a typo or a confusable letter. */
 export const ORDINARY_WORDS: WordList = `
-  allégro alzada antia appel applied äpple arnex chasse chiem googie herems hermès impost krakken
+  allégro alzada antia appel applied äpple arnex chasse chiem expédia googie herems hermès impost krakken
   kräken lester navre nipost orangé posté signpost stearn stirpe strippe telegramm telstar tessco
-  turist venom`;
+  turist venom weechat`;

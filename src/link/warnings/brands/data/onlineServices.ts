@@ -49,8 +49,8 @@ export const ONLINE_SERVICES: BrandCategory = {
       title: 'Google',
       names: 'google',
       domains: `${GOOGLE_HOSTS} google goog google.ai google.dev google.net google.org
-        ampproject.org doubleclick.net g.co goo.gl googleblog.com googlesource.com
-        googleusercontent.com gstatic.com withgoogle.com`,
+        ampproject.org doubleclick.net g.co goo.gl golang.org googleblog.com
+        googlesource.com googleusercontent.com gstatic.com withgoogle.com`,
     },
     { title: 'iCloud', names: 'icloud', domains: 'icloud.com icloud-content.com' },
     {
@@ -78,7 +78,7 @@ export const ONLINE_SERVICES: BrandCategory = {
       title: 'Microsoft',
       names: 'microsoft microsoftonline office365 onedrive',
       ambiguousNames: 'o365',
-      domains: `microsoft.com microsoft 1drv.ms aka.ms azure.com bing.com live.com mcas.ms
+      domains: `microsoft.com microsoft 1drv.ms aka.ms bing.com live.com mcas.ms
         microsoft365.com microsoftonline.com microsoftonline-p.com microsoftstore.com
         msauth.net msftauth.net msn.com office.com office.net office365.com
         onedrive.com s-microsoft.com`,

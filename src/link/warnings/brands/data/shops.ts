@@ -27,8 +27,8 @@ export const SHOPS_AND_TRAVEL: BrandCategory = {
     {
       title: 'Amazon',
       names: 'amazon',
-      domains: `amazon.com amazon.co.jp amazon.co.uk amazon.de amazon amazon.jobs
-        amazon.science a.co aboutamazon.com amazonpay.com amazonprime.com
+      domains: `amazon.com amazon.co.jp amazon.co.uk amazon.com.be amazon.de amazon
+        amazon.jobs amazon.science a.co aboutamazon.com amazonpay.com amazonprime.com
         amazonwebservices.com payments-amazon.com amazonpay.in amazonpayments.com
         amazonservices.com amzn.asia amzn.com amzn.eu amzn.to aws media-amazon.com
         primevideo.com ssl-images-amazon.com images-amazon.com`,

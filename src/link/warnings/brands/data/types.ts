@@ -8,8 +8,9 @@ export type Brand = {
   /** Names that are also words, places, surnames or common abbreviations, such as "apple". */
   ambiguousNames?: WordList;
   /**
-   * Domains and brand TLDs that the brand owns. Leave out a domain on which customers choose
-   * subdomains. A distinctive name under a country suffix, as in "paypal.de", needs no entry.
+   * Domains and brand TLDs that the brand owns, the best-known first. Leave out a domain on which
+   * customers choose subdomains. A distinctive name under a country suffix, as in "paypal.de",
+   * needs no entry.
    */
   domains: WordList;
 };
