@@ -4,16 +4,28 @@ import { URL } from 'whatwg-url-minimum';
 
 export type ParsedUrl = URL;
 
+// A DNS name has at most 253 characters. The margin is for percent-encoding.
+const MAX_UNICODE_HOST_LENGTH = 1024;
+const RAW_HOST = /^[^!-~]*(?:(?:https?|wss?|ftp|file):[/\\]*|[/\\]{2,})(?:[^/\\?#]*@)?([^/\\?#]*)/i;
+
 const CHEROKEE_LETTER = /[\u13a0-\u13fd\uab70-\uabbf]/;
 const CHEROKEE_SMALL_LETTERS = /[\u13f8-\u13fd\uab70-\uabbf]/g;
 
 /** Parses `text` by the WHATWG URL Standard, relative to `baseUrl`. Returns null if invalid. */
 export function parseUrl(text: string, baseUrl?: string): ParsedUrl | null {
+  if (hasOversizedUnicodeHost(text)) return null;
   const url = URL.parse(text, baseUrl);
   if (url && isWebUrl(url) && CHEROKEE_LETTER.test(text)) {
     url.hostname = capitalizeCherokee(url.hostname);
   }
   return url;
+}
+
+/** Punycode encoding is quadratic, so a huge host in a pasted text or a page would block the app. */
+function hasOversizedUnicodeHost(text: string): boolean {
+  if (text.length <= MAX_UNICODE_HOST_LENGTH) return false;
+  const host = RAW_HOST.exec(text.replace(/[\t\n\r]/g, ''))?.[1] ?? '';
+  return host.length > MAX_UNICODE_HOST_LENGTH && /[^ -~]|%/.test(host);
 }
 
 /**

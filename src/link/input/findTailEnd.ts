@@ -3,15 +3,16 @@ import { PROSE_PUNCTUATION } from './linkPatterns';
 // A tail is the path, query and fragment of a link.
 const TAIL_START = /[/\\?#]/;
 const NEXT_LINK = '[,;|](?=https?://)';
+const EMOJI = String.raw`\p{Emoji_Presentation}|\p{Extended_Pictographic}\ufe0f`;
 const BOUNDARY_IN_MESSAGE = new RegExp(
-  String.raw`${NEXT_LINK}|[\s<>"\x60?()[\]{}${PROSE_PUNCTUATION}]`,
-  'gi',
+  String.raw`${NEXT_LINK}|${EMOJI}|[\s<>"\x60?()[\]{}${PROSE_PUNCTUATION}]`,
+  'giu',
 );
 const BOUNDARY_IN_LONE_LINK = new RegExp(
   String.raw`${NEXT_LINK}|\?|(?<=[a-z\d])[${PROSE_PUNCTUATION}]`,
   'gi',
 );
-const TRAILING_PUNCTUATION = /[.,;:!?*'’([{\u2190-\u2bff\ud83c-\ud83e\udc00-\udfff\ufe0f\u200d]/;
+const TRAILING_PUNCTUATION = /[.,;:!?*'’([{]/;
 const EMPHASIS_MARK = /[_~]/;
 
 /**

@@ -19,7 +19,9 @@ export type LinkInput =
   /** Each distinct URL appears once. `start` and `end` index the text that was parsed. */
   | { kind: 'multiple'; links: [FoundLink, ...FoundLink[]] };
 
-const OTHER_SCHEME = /^[<"'(]?(?!https?:)[a-z][a-z\d+-]*:\S|^javascript:|(?<!https?):\/\//i;
+// East Asian keyboards can type a whole link in full-width forms. Each maps to one ASCII character.
+const FULL_WIDTH_LINK = /ｈｔｔｐ[！-～]+/gi;
+const NON_WEB_LINK = /^[<"'(]?(?!https?:)[a-z][a-z\d+-]*:\S|^javascript:|(?<!https?):\/\//i;
 
 /**
  * Interprets what the user typed or pasted: one link, or a message that contains links.
@@ -30,7 +32,7 @@ const OTHER_SCHEME = /^[<"'(]?(?!https?:)[a-z][a-z\d+-]*:\S|^javascript:|(?<!htt
 export function parseLinkInput(text: string): LinkInput {
   if (text.trim().length > MAX_INPUT_LENGTH) return createInvalidInput('tooLong');
   const visibleText = removeInvisibleCharacters(text);
-  const trimmedText = visibleText.trim();
+  const trimmedText = visibleText.trim().replace(FULL_WIDTH_LINK, (link) => link.normalize('NFKC'));
   if (trimmedText === '') return { kind: 'empty' };
 
   const [link, ...otherLinks] = removeDuplicates(findLinks(trimmedText));
@@ -39,7 +41,7 @@ export function parseLinkInput(text: string): LinkInput {
     return { kind: 'multiple', links: [mapToSource(link), ...otherLinks.map(mapToSource)] };
   }
   if (link) return { kind: 'valid', url: link.url };
-  if (OTHER_SCHEME.test(trimmedText)) return createInvalidInput('scheme');
+  if (NON_WEB_LINK.test(trimmedText)) return createInvalidInput('scheme');
 
   // The search skips hosts that it cannot tell from prose, such as one that contains an emoji.
   const url = parseWebAddress(trimmedText);

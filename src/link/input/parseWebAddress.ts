@@ -4,6 +4,10 @@ import { parseUrl, type ParsedUrl } from '../url';
 import { removeInvisibleCharacters } from './removeInvisibleCharacters';
 
 const WEB_SCHEME = /^https?:\/\//i;
+// "example.org:8080" and "localhost:3000" have a port, not a scheme.
+const OTHER_SCHEME = /^[a-z][a-z\d+-]*:(?!\d)|^[^/]*:\/\//i;
+// With a path after it, "name@host" is a link that hides its host behind userinfo.
+const EMAIL_ADDRESS = /^[^/?#]*@[^/?#]*([?#]|$)/;
 
 // Special-use names (RFC 6761, RFC 6762), which the Public Suffix List does not contain.
 const SPECIAL_USE_TLD = /(^|\.)localhost$|\.(example|internal|local|test)$/;
@@ -19,11 +23,10 @@ export function parseWebAddress(text: string): string | null {
   const address = removeInvisibleCharacters(text).trim();
   if (/\s/.test(address)) return null;
   if (WEB_SCHEME.test(address)) return parseUrl(address)?.href ?? null;
+  if (OTHER_SCHEME.test(address) || EMAIL_ADDRESS.test(address)) return null;
 
   const url = parseUrl(`https://${address}`);
-  if (!url || !hasPlausibleHost(url, address)) return null;
-  const isEmailAddress = /^[^/]*@[^/]*$/.test(address) && url.username !== '';
-  return isEmailAddress ? null : url.href;
+  return url && hasPlausibleHost(url, address) ? url.href : null;
 }
 
 function hasPlausibleHost({ hostname }: ParsedUrl, address: string): boolean {

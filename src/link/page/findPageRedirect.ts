@@ -21,19 +21,18 @@ export function findPageRedirect(
   const baseUrl = (page.baseHref !== null && parseUrl(page.baseHref, url.href)) || url;
   const isRedirectPage = page.isEmpty && !response.isTruncated;
 
-  const refreshes = [
-    ...resolveRefreshes(response.headers.refresh ?? [], url, url),
-    ...resolveRefreshes(page.refreshValues, url, baseUrl),
-  ];
-  if (isRedirectPage) refreshes.push(...resolveNoscriptRefreshes(page, url, baseUrl));
-  const [refresh] = refreshes.sort((left, right) => left.delaySeconds - right.delaySeconds);
-  const isRefreshPrompt = refresh && refresh.delaySeconds <= MAX_REFRESH_DELAY_SECONDS;
+  const refresh = findEarliest([
+    resolveRefresh(response.headers.refresh ?? [], url, url),
+    resolveRefresh(page.refreshValues, url, baseUrl),
+    isRedirectPage ? resolveNoscriptRefresh(page, url, baseUrl) : null,
+  ]);
+  const isRefreshFollowed = refresh && refresh.delaySeconds <= MAX_REFRESH_DELAY_SECONDS;
   const scriptRedirect = isRedirectPage ? findScriptRedirect(page, url, baseUrl) : null;
 
   // A script runs before any refresh, so its target wins where the two differ.
   const hasOtherScriptTarget =
     scriptRedirect?.kind === 'redirect' && scriptRedirect.target.href !== refresh?.target.href;
-  if (isRefreshPrompt && !hasOtherScriptTarget) {
+  if (isRefreshFollowed && !hasOtherScriptTarget) {
     return { kind: 'redirect', redirectType: 'refresh', target: refresh.target };
   }
   if (scriptRedirect) return scriptRedirect;
@@ -43,19 +42,32 @@ export function findPageRedirect(
   return null;
 }
 
-function resolveRefreshes(values: string[], url: ParsedUrl, baseUrl: ParsedUrl): ResolvedRefresh[] {
-  return values.flatMap((value) => {
-    const refresh = parseRefresh(value);
-    const target = refresh && resolveTarget(refresh.target, url, baseUrl);
-    return target ? [{ delaySeconds: refresh.delaySeconds, target }] : [];
-  });
+/** Of several refreshes, a browser performs the one whose delay ends first. */
+function findEarliest<Item extends { delaySeconds: number }>(
+  refreshes: (Item | null)[],
+): Item | null {
+  const validRefreshes = refreshes.filter((refresh) => refresh !== null);
+  return validRefreshes.sort((left, right) => left.delaySeconds - right.delaySeconds)[0] ?? null;
+}
+
+function resolveRefresh(
+  values: string[],
+  url: ParsedUrl,
+  baseUrl: ParsedUrl,
+): ResolvedRefresh | null {
+  const refresh = findEarliest(values.map(parseRefresh).filter((parsed) => parsed?.target));
+  const target = refresh && resolveTarget(refresh.target, url, baseUrl);
+  return target && { delaySeconds: refresh.delaySeconds, target };
 }
 
 /** A page that external scripts fill in uses a same-site refresh for its "enable JavaScript" help. */
-function resolveNoscriptRefreshes(page: Page, url: ParsedUrl, baseUrl: ParsedUrl) {
-  return resolveRefreshes(page.noscriptRefreshValues, url, baseUrl).filter(
-    ({ target }) => !(page.hasExternalScript && isSameSite(target, url)),
-  );
+function resolveNoscriptRefresh(
+  page: Page,
+  url: ParsedUrl,
+  baseUrl: ParsedUrl,
+): ResolvedRefresh | null {
+  const refresh = resolveRefresh(page.noscriptRefreshValues, url, baseUrl);
+  return refresh && page.hasExternalScript && isSameSite(refresh.target, url) ? null : refresh;
 }
 
 function findScriptRedirect(page: Page, url: ParsedUrl, baseUrl: ParsedUrl): PageRedirect | null {
@@ -70,6 +82,6 @@ function findScriptRedirect(page: Page, url: ParsedUrl, baseUrl: ParsedUrl): Pag
 
 /** Returns null if `text` is not a URL or only reloads or scrolls the page at `url`. */
 function resolveTarget(text: string, url: ParsedUrl, baseUrl: ParsedUrl): ParsedUrl | null {
-  const target = text === '' ? null : parseUrl(text, baseUrl.href);
+  const target = parseUrl(text, baseUrl.href);
   return target && removeFragment(target.href) !== removeFragment(url.href) ? target : null;
 }

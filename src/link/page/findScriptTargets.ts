@@ -9,7 +9,8 @@ const EXPRESSION_END = /^([;,)}]|[\w$]+)$/;
 
 const WINDOW_NAMES = new Set(['window', 'document', 'self', 'top', 'parent', 'globalThis']);
 const DECLARATION_KEYWORDS = new Set(['const', 'let', 'var']);
-const CONDITION_TOKENS = new Set(['if', 'else', 'switch', 'catch', '?', '&&', '||']);
+/** The rest of a statement that has one of these runs only on a condition or a click. */
+const CONDITION_TOKEN = /^(if|else|switch|catch|\?|&&|\|\||["']?(on)?click["']?)$/;
 
 /**
  * Returns one entry for each statement in `source` that navigates through `location`: the URL if
@@ -28,7 +29,7 @@ export function findScriptTargets(source: string): (string | null)[] {
   const blocks: boolean[] = [];
   let isConditional = false;
   tokens.forEach((token, index) => {
-    if (CONDITION_TOKENS.has(token)) isConditional = true;
+    if (CONDITION_TOKEN.test(token)) isConditional = true;
     if (token === '{') blocks.push(isConditional);
     if (token === '}') blocks.pop();
     if (token === '}' || token === ';') isConditional = blocks[blocks.length - 1] ?? false;
