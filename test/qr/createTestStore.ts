@@ -1,9 +1,11 @@
+import { openDatabase } from '../../src/database/openDatabase';
 import { createQrStore } from '../../src/features/qr/qrStore';
-import { openTestDatabase } from '../support/sqliteConnection';
+import { createSqliteConnection } from '../support/sqliteConnection';
 
 /** A store on an empty in-memory database, whose clock advances one second at each reading. */
 export async function createTestStore() {
-  const database = await openTestDatabase();
+  const connection = createSqliteConnection();
+  const database = await openDatabase(connection);
   let idCount = 0;
   let secondCount = 0;
   const services = {
@@ -13,6 +15,7 @@ export async function createTestStore() {
   const { getState } = createQrStore({ database, services });
 
   return {
+    connection,
     database,
     getState,
     saveText: (content: string) => getState().saveCode({ type: 'text', content }),

@@ -1,9 +1,15 @@
-import type { Queries } from '../../src/database/database';
+import type { SqliteConnection } from '../../src/database/database';
 
-/** Makes each later write of that kind to `qr_codes` fail after it has changed the row. */
-export function failWrites(database: Queries, statement: 'INSERT' | 'UPDATE' | 'DELETE') {
-  return database.runScript(`
-    CREATE TRIGGER fail_${statement} AFTER ${statement} ON qr_codes
+type Statement = 'INSERT' | 'UPDATE' | 'DELETE';
+
+/**
+ * Makes each later `statement` on `qr_codes` fail after it has changed the row, until the
+ * returned function is called.
+ */
+export async function failWrites(connection: SqliteConnection, statement: Statement) {
+  await connection.execAsync(`
+    CREATE TRIGGER fail_writes AFTER ${statement} ON qr_codes
     BEGIN SELECT RAISE(ABORT, 'disk full'); END
   `);
+  return () => connection.execAsync('DROP TRIGGER fail_writes');
 }

@@ -120,7 +120,7 @@ describe('a write that fails halfway', () => {
   ])('leaves the earlier data whole for %s', async (_description, statement, runWrite) => {
     const code = await saveLabelledText('hello', 'Greeting');
     const expectedRows = await store.getStoredRows();
-    await failWrites(store.database, statement);
+    await failWrites(store.connection, statement);
 
     await expect(runWrite(code)).rejects.toThrow('disk full');
 

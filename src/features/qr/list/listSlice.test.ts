@@ -76,6 +76,7 @@ describe('searchCodes', () => {
     ['"', [`it's "ok"`]],
     ['\\', ['back\\slash']],
     ['100', ['100% off']],
+    ['it’s “ok”', [`it's "ok"`]],
     ['CAFE ωMEGA', ['Café Ωmega']],
     [' house  maple ', [WIFI_CONTENT]],
     ['maple\0', [WIFI_CONTENT]],

@@ -1,0 +1,19 @@
+import { openTab, renderApp } from '../support/renderApp';
+import { generateText } from './qrActions';
+
+let mockIsEncoderLoaded = false;
+
+jest.mock('qrcode', () => {
+  mockIsEncoderLoaded = true;
+  return jest.requireActual('qrcode');
+});
+
+it('loads the encoder when the first symbol is drawn, not before', async () => {
+  await renderApp();
+  await openTab('QR');
+  expect(mockIsEncoderLoaded).toBe(false);
+
+  await generateText('hello');
+
+  expect(mockIsEncoderLoaded).toBe(true);
+});
