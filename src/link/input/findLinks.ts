@@ -13,8 +13,10 @@ import { refangLink } from './refangLink';
 
 export type FoundLink = { url: string; start: number; end: number };
 
-/** The start of a possible link: `scheme` is normalised, and empty if the text has none. */
-type LinkHead = { start: number; scheme: string; authority: string; authorityEnd: number };
+type Token =
+  /** A possible link up to its port. `scheme` is normalised, and empty if the text has none. */
+  | { kind: 'linkHead'; start: number; end: number; scheme: string; authority: string }
+  | { kind: 'otherText'; end: number };
 
 // Schemes without "//" whose content can look like a web link. Code can contain spaces.
 const OPAQUE_LINK =
@@ -29,13 +31,13 @@ export function findLinks(text: string): FoundLink[] {
 
   WORD.lastIndex = 0;
   for (let word = WORD.exec(text); word; word = WORD.exec(text)) {
-    const head = readHead(text, word[0], word.index);
-    if (typeof head === 'number') {
-      WORD.lastIndex = head;
+    const token = readToken(text, word[0], word.index);
+    if (token.kind === 'otherText') {
+      WORD.lastIndex = token.end;
       continue;
     }
 
-    const { start, scheme, authority, authorityEnd } = head;
+    const { start, scheme, authority, end: authorityEnd } = token;
     const end =
       hasOneWord && start === 0
         ? findLoneTailEnd(text, authorityEnd)
@@ -47,31 +49,34 @@ export function findLinks(text: string): FoundLink[] {
   return links;
 }
 
-/** Returns the link that begins in `word`, or else the index at which the search continues. */
-function readHead(text: string, word: string, wordStart: number): LinkHead | number {
+/** Classifies `word` together with the text that is attached to its end. */
+function readToken(text: string, word: string, wordStart: number): Token {
   const wordEnd = wordStart + word.length;
 
   const separator = matchAt(SCHEME_SEPARATOR, text, wordEnd);
   if (separator) {
     const webScheme = WEB_SCHEME_SUFFIX.exec(word);
-    if (!webScheme) return wordEnd + matchAt(NON_SPACE_RUN, text, wordEnd).length;
+    if (!webScheme) {
+      return { kind: 'otherText', end: wordEnd + matchAt(NON_SPACE_RUN, text, wordEnd).length };
+    }
     const authorityStart = wordEnd + separator.length;
     const authority = readAuthority(text, authorityStart);
     return {
+      kind: 'linkHead',
       start: wordStart + webScheme.index,
       scheme: webScheme[1] ? 'https://' : 'http://',
       authority,
-      authorityEnd: authorityStart + authority.length,
+      end: authorityStart + authority.length,
     };
   }
 
   const opaqueLink = matchAt(OPAQUE_LINK, text, wordStart);
-  if (opaqueLink) return wordStart + opaqueLink.length;
+  if (opaqueLink) return { kind: 'otherText', end: wordStart + opaqueLink.length };
 
   const authority = word + matchAt(REST_OF_AUTHORITY, text, wordEnd);
-  const authorityEnd = wordStart + authority.length;
-  if (!POSSIBLE_HOST.test(authority)) return authorityEnd;
-  return { start: wordStart, scheme: '', authority, authorityEnd };
+  const end = wordStart + authority.length;
+  if (!POSSIBLE_HOST.test(authority)) return { kind: 'otherText', end };
+  return { kind: 'linkHead', start: wordStart, end, scheme: '', authority };
 }
 
 /** Reads as much as a browser would, unless only a shorter reading ends in a real TLD. */

@@ -29,7 +29,7 @@ export const WEB_SCHEME_SUFFIX = /(?:h?tt|hxx)p(s?)$/i;
 /** After a scheme: the userinfo, up to the last `@` as in a browser. */
 export const USERINFO = /[^\s/\\?#]*@/y;
 
-/** After a scheme and userinfo: all that a browser could read as host and port, less a last stop. */
+/** After a scheme and userinfo: all that a browser could read as host and port, without a final dot. */
 export const HOST_RUN = new RegExp(
   String.raw`(?:${IPV6_ADDRESS}|${DEFANGED_DOT}|[。．｡]|[^\s/\\?#<>"[\]${PROSE_PUNCTUATION}])+` +
     String.raw`(?:(?=[/\\])|(?<![.:。．｡]))`,

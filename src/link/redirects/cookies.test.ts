@@ -57,3 +57,8 @@ it.each([
 ])('drops a cookie that %s', async (_description, setCookie) => {
   expect(await getCookieHeader(setCookie)).toBeUndefined();
 });
+
+it('keeps at most 100 cookies of one response', async () => {
+  const setCookie = Array.from({ length: 101 }, (_, index) => `a${index}=1`);
+  expect((await getCookieHeader(setCookie)).split('; ')).toHaveLength(100);
+});

@@ -10,11 +10,13 @@ const COOKIE_SEPARATOR = /, (?=[^\s=;,]+=)/;
 // header, and OkHttp rejects a header that is not ASCII.
 const ACCEPTED_COOKIE = /^[\x20-\x7e]{1,4096}$/;
 
+const MAX_COOKIES_PER_RESPONSE = 100;
+
 // The jar receives parsed URLs because it would parse a string with the global URL class.
 
 export function storeCookies(jar: CookieJar, url: ParsedUrl, { headers }: FetchResponse): void {
   const cookies = (headers['set-cookie'] ?? []).flatMap((line) => line.split(COOKIE_SEPARATOR));
-  for (const cookie of cookies) {
+  for (const cookie of cookies.slice(0, MAX_COOKIES_PER_RESPONSE)) {
     if (ACCEPTED_COOKIE.test(cookie)) jar.setCookieSync(cookie, url, { ignoreError: true });
   }
 }

@@ -1,5 +1,5 @@
 import type { Hop } from '../types';
-import { parseUrl, type ParsedUrl } from '../url';
+import { parseUrl, requireUrl, type ParsedUrl } from '../url';
 
 const SIGN_IN_HOST = /^(accounts?|auth|consent|guce|id|idp|login|passport|signin|sso)\./;
 const SIGN_IN_PATH =
@@ -25,13 +25,14 @@ export function findProtectedUrl(url: ParsedUrl, earlierHops: Hop[]): string | n
   );
   const protectedHop = [...earlierHops]
     .reverse()
-    .find((hop) => returnAddresses.some((address) => isSamePage(address, hop.url)));
+    .find((hop) => includesPage(returnAddresses, requireUrl(hop.url)));
   return protectedHop?.url ?? null;
 }
 
 /** Ignores the scheme and the query, which sites change when they build the return address. */
-function isSamePage(returnAddress: string, hopUrl: string): boolean {
-  const returnUrl = parseUrl(returnAddress, hopUrl);
-  const pageUrl = parseUrl(hopUrl);
-  return returnUrl?.host === pageUrl?.host && returnUrl?.pathname === pageUrl?.pathname;
+function includesPage(returnAddresses: string[], { origin, host, pathname }: ParsedUrl): boolean {
+  return returnAddresses.some((address) => {
+    const returnUrl = parseUrl(address, origin);
+    return returnUrl?.host === host && returnUrl.pathname === pathname;
+  });
 }
