@@ -93,6 +93,10 @@ export default defineConfig(
         { name: 'URLSearchParams', message: 'Import it from whatwg-url-minimum.' },
         { name: 'TextDecoder', message: 'It is UTF-8 only on the phone. Use @exodus/bytes.' },
         { name: 'Buffer', message: 'Hermes has no Buffer.' },
+        ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({
+          name,
+          message: 'The app makes requests only through fetchNoRedirect and BlogSource.',
+        })),
         { name: '__DEV__', message: 'Inject the difference through Services.' },
       ],
     },

@@ -5,6 +5,7 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 const ES_MODULE_PACKAGES = [
   '@exodus/bytes',
   '@open-draft',
+  'content-disposition',
   'cookie',
   'dom-serializer',
   'domelementtype',
@@ -32,7 +33,8 @@ function createIgnorePattern(transformedPackages) {
 
 /** `*.test.tsx` files render the app, once under each phone platform's preset. */
 function createPhoneProject(preset) {
-  const { watchPlugins: _watchPlugins, ...project } = preset;
+  // watchPlugins is a global option, which Jest rejects in a project.
+  const { watchPlugins, ...project } = preset;
   return {
     ...project,
     testMatch: ['**/*.test.tsx'],

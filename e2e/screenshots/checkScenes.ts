@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { SAMPLE_LINKS } from '../../dev/fixtures/sampleLinks';
 import { checkUrl, pasteText, pressButton, scrollBy } from '../support/actions';
+import { holdToasts } from './holdToasts';
 import type { Scenes } from './scene';
 
 type SampleName = keyof typeof SAMPLE_LINKS;
@@ -109,14 +110,7 @@ export const CHECK_SCENES: Scenes = {
   async 'result-ok-scrolled'(page) {
     await openResult(page, 'trackers');
     await scrollBy(page, 1000);
-    // The toast's timer is held so that every variant shows it.
-    await page.evaluate(() => {
-      const { setTimeout } = window;
-      Object.assign(window, {
-        setTimeout: (callback: () => void, delayMs = 0) =>
-          delayMs < 2000 && setTimeout(callback, delayMs),
-      });
-    });
+    await holdToasts(page);
     await pressButton(page, 'Copy clean link');
   },
   'result-caution': (page) => openResult(page, 'caution'),

@@ -7,6 +7,7 @@ import { PHONE_VIEWPORT, type Preview, startPreview } from '../support/startPrev
 import { BLOG_SCENES } from './blogScenes';
 import { CHECK_SCENES } from './checkScenes';
 import { enlargeText } from './enlargeText';
+import { findControlDefects } from './findControlDefects';
 import { QR_SCENES } from './qrScenes';
 import type { Scenes } from './scene';
 import { SHELL_SCENES } from './shellScenes';
@@ -21,10 +22,12 @@ const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, 
 const ANIMATION_WAIT_MS = 400;
 const LAYOUT_WAIT_MS = 80;
 
-async function emulatePhone(page: Page, { viewport, insets }: typeof LARGE_PHONE): Promise<void> {
-  await page.setViewportSize(viewport);
+async function createPhoneEmulator(page: Page) {
   const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  return async function emulatePhone({ viewport, insets }: typeof LARGE_PHONE): Promise<void> {
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize(viewport);
+  };
 }
 
 async function saveScreenshot(page: Page, variantName: string, sceneName: string): Promise<void> {
@@ -38,18 +41,24 @@ async function captureScene(
   runScene: Scenes[string],
 ): Promise<void> {
   const page = await preview.createPage({ deviceScaleFactor: 2 });
-  await emulatePhone(page, LARGE_PHONE);
+  const emulatePhone = await createPhoneEmulator(page);
+  await emulatePhone(LARGE_PHONE);
   await runScene(page);
+  await page.waitForTimeout(ANIMATION_WAIT_MS);
+  for (const defect of await findControlDefects(page)) {
+    console.error(`${sceneName}: ${defect}`);
+    process.exitCode = 1;
+  }
 
   for (const phone of [LARGE_PHONE, SMALL_PHONE]) {
-    await emulatePhone(page, phone);
+    await emulatePhone(phone);
     await page.waitForTimeout(ANIMATION_WAIT_MS);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await saveScreenshot(page, `${colorScheme}-${phone.viewport.width}`, sceneName);
     }
   }
-  await emulatePhone(page, LARGE_PHONE);
+  await emulatePhone(LARGE_PHONE);
   await enlargeText(page);
   await page.waitForTimeout(ANIMATION_WAIT_MS);
   await saveScreenshot(page, 'large-text', sceneName);

@@ -22,12 +22,10 @@ export const SHELL_SCENES: Scenes = {
     await page.getByText('Your saved data couldn’t be opened').waitFor();
   },
   async 'error-render'(page) {
-    await page.addInitScript(() => {
-      // The history's section of the Check screen formats a count while it renders.
-      Number.prototype.toLocaleString = () => {
-        throw new Error('Simulated render error.');
-      };
-    });
+    // The Check screen formats a count while it renders.
+    await page.addInitScript(
+      'delete Number.prototype.toLocaleString; delete Object.prototype.toLocaleString',
+    );
     await page.goto('/');
     await page.getByText('Something went wrong').waitFor();
   },

@@ -9,7 +9,11 @@ type TextSpanProps = NativeTextProps & { color?: ColorName; weight?: FontWeight 
 export type TextProps = TextSpanProps & { variant?: TextVariant };
 
 /** Above these scales a single word of a large heading no longer fits a 320 pt screen. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.4, headline: 1.6 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  headline: 1.6,
+  host: 1.6,
+};
 
 export function Text({ variant = 'body', color = 'textPrimary', style, ...props }: TextProps) {
   return (

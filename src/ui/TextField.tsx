@@ -60,7 +60,11 @@ export function TextField({
       <View style={styles.field}>
         {hasBorder && (
           <View
-            style={[styles.border, isFocused && styles.focused, !!errorMessage && styles.invalid]}
+            style={[
+              styles.border,
+              inputProps.readOnly ? styles.readOnly : isFocused && styles.focused,
+              !!errorMessage && styles.invalid,
+            ]}
           />
         )}
         {icon && <Icon icon={icon} color="textSecondary" size={18} />}
@@ -134,6 +138,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.outline,
     pointerEvents: 'none',
   },
+  readOnly: { borderColor: colors.divider },
   focused: { borderWidth: 2, borderColor: colors.primary },
   invalid: { borderWidth: 2, borderColor: colors.danger },
   input: {

@@ -13,7 +13,7 @@ import {
   typeLink,
 } from './checkActions';
 
-it('acceptance 1: shows the destination of a link that redirects twice', async () => {
+it('acceptance check 1: shows the destination of a link that redirects twice', async () => {
   const { phone } = await renderWithRoutes(TIPS_ROUTES);
   phone.state.clipboardText = TIPS_URL;
 
@@ -28,7 +28,7 @@ it('acceptance 1: shows the destination of a link that redirects twice', async (
   expect(screen.getByRole('heading', { name: 'No warning signs' })).toBeOnTheScreen();
 });
 
-it('acceptance 2: marks a downgrade as danger and confirms before opening it', async () => {
+it('acceptance check 2: marks a downgrade as danger and confirms before opening it', async () => {
   const { phone } = await renderWithRoutes({
     'https://shop.example/': createRedirect('http://shop.example/'),
     'http://shop.example/': createPage('Shop'),
@@ -43,7 +43,7 @@ it('acceptance 2: marks a downgrade as danger and confirms before opening it', a
   expect(phone.services.openUrl).not.toHaveBeenCalled();
 });
 
-it('acceptance 3: keeps the ten newest checks', async () => {
+it('acceptance check 3: keeps the ten newest checks', async () => {
   const urls = Array.from({ length: 11 }, (_, index) => `https://site.example/${index}`);
   await renderWithRoutes(Object.fromEntries(urls.map((url) => [url, createPage('Site')])));
 
@@ -52,7 +52,7 @@ it('acceptance 3: keeps the ten newest checks', async () => {
   expect(getHistoryUrls()).toEqual(urls.slice(1).reverse());
 });
 
-it('acceptance 4: disables Check offline and still opens a past check', async () => {
+it('acceptance check 4: disables Check offline and still opens a past check', async () => {
   const { phone } = await renderWithRoutes(TIPS_ROUTES);
   await saveChecks([TIPS_URL]);
   phone.state.isOnline = false;
@@ -66,7 +66,7 @@ it('acceptance 4: disables Check offline and still opens a past check', async ()
   expect(screen.getByText('Tips')).toBeOnTheScreen();
 });
 
-describe('acceptance 5: cleaning', () => {
+describe('acceptance check 5: cleaning', () => {
   const TRACKED_URL = 'https://example.org/a?id=5&utm_source=x&fbclid=y#top';
   const CLEANED_URL = 'https://example.org/a?id=5#top';
 
@@ -96,7 +96,7 @@ describe('acceptance 5: cleaning', () => {
   });
 });
 
-it('acceptance 6: stops a redirect loop at ten hops', async () => {
+it('acceptance check 6: stops a redirect loop at ten hops', async () => {
   await renderWithRoutes({ 'https://loop.example/': createRedirect('https://loop.example/') });
 
   await checkUrl('loop.example');
@@ -106,7 +106,7 @@ it('acceptance 6: stops a redirect loop at ten hops', async () => {
   expect(screen.getByRole('heading', { name: 'Danger' })).toBeOnTheScreen();
 });
 
-it('acceptance 7: rejects a javascript: link', async () => {
+it('acceptance check 7: rejects a javascript: link', async () => {
   await renderWithRoutes({});
 
   await typeLink('javascript:alert(1)');

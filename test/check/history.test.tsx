@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import * as swipeToDelete from '../../src/ui/SwipeToDelete';
 import { createPage } from '../support/fakeFetch';
 import { advanceTimers, pressButton, renderApp, restartApp } from '../support/renderApp';
-import { checkUrl, getHistoryUrls, renderWithRoutes, saveChecks } from './checkActions';
+import { checkUrl, getHistoryUrls, renderWithRoutes, saveChecks, typeLink } from './checkActions';
 
 const FIRST_URL = 'https://first.example/';
 const SECOND_URL = 'https://second.example/';
@@ -87,6 +88,17 @@ it('shows a result that could not be saved, with a notice', async () => {
 
   expect(screen.getByText('First')).toBeOnTheScreen();
   expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
+});
+
+it('renders no row again on a keystroke', async () => {
+  const renderRow = jest.spyOn(swipeToDelete, 'SwipeToDelete');
+  await renderWithTwoChecks();
+  expect(renderRow).toHaveBeenCalled();
+  renderRow.mockClear();
+
+  await typeLink('example.org/?utm_source=x');
+
+  expect(renderRow).not.toHaveBeenCalled();
 });
 
 it('explains a result that no longer exists', async () => {

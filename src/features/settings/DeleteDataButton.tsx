@@ -11,8 +11,8 @@ import { Card } from '../../ui/Card';
 import { ConfirmationDialog } from '../../ui/ConfirmationDialog';
 import { IconText } from '../../ui/IconText';
 import { Text } from '../../ui/Text';
-import { TextButton } from '../../ui/TextButton';
 import { SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
 import { useAppData, useToastStore } from '../stores';
 import { countLocalRecords, deleteAllLocalData, type RecordCounts } from './localData';
 
@@ -51,13 +51,15 @@ export function DeleteDataButton() {
   return (
     <>
       <Card variant="list" style={styles.card}>
-        <TextButton
-          icon={Trash}
-          color="danger"
-          label="Delete all local data"
+        <Touchable
+          accessibilityLabel="Delete all local data"
           onPress={openDialog}
           style={styles.button}
-        />
+        >
+          <IconText icon={Trash} iconSize={18} gap={SPACING.md} variant="label" color="danger">
+            Delete all local data
+          </IconText>
+        </Touchable>
       </Card>
       <ConfirmationDialog
         isVisible={isDialogVisible}

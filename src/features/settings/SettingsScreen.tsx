@@ -46,7 +46,7 @@ export function SettingsScreen() {
         <DeleteDataButton />
         <View style={styles.about}>
           <AppIcon />
-          <Text weight="semibold" style={styles.appName}>
+          <Text variant="label" style={styles.appName}>
             Short Link Checker
           </Text>
           <Text variant="footnote" color="textSecondary">

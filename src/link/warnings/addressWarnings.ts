@@ -38,13 +38,9 @@ function findPunycodeWarning({ hostname }: ParsedUrl): Warning | null {
   const decodedHost = formatSiteText(decodeHostname(hostname));
   const spellings =
     decodedHost === encodedHost
-      ? `${encodedHost} is written in a code for international letters.`
+      ? `${encodedHost} is an encoded name.`
       : `${decodedHost} is also written ${encodedHost}.`;
-  return createWarning(
-    'PUNYCODE',
-    `${spellings} Check that it’s the name you expect.`,
-    decodedHost,
-  );
+  return createWarning('PUNYCODE', `${spellings} Some letters can pass for others.`, decodedHost);
 }
 
 function findSuspiciousTldWarning({ hostname }: ParsedUrl): Warning | null {

@@ -1,6 +1,7 @@
 import type { Warning } from '../types';
 import type { CheckEvidence } from './checkEvidence';
 import { createWarning } from './createWarning';
+import { findDowngradingHops } from './findDowngradingHops';
 import type { ParsedHop } from './parseHops';
 
 const MAX_ORDINARY_REDIRECT_COUNT = 3;
@@ -10,18 +11,14 @@ const MAX_ORDINARY_URL_LENGTH = 2000;
 export function getChainWarnings(hops: ParsedHop[], evidence: CheckEvidence): Warning[] {
   const countedHops = hops.filter(({ redirectType }) => redirectType !== 'wrapper');
   return [
-    findDowngradeWarning(countedHops),
+    findDowngradeWarning(hops),
     evidence.hasReachedHopLimit ? createLoopWarning(hops) : findManyRedirectsWarning(countedHops),
     findLongUrlWarning(countedHops),
   ].filter((warning) => warning !== null);
 }
 
 function findDowngradeWarning(hops: ParsedHop[]): Warning | null {
-  const protocols = hops.map(({ parsedUrl }) => parsedUrl.protocol);
-  const hasDowngrade = protocols.some(
-    (protocol, index) => protocol === 'https:' && protocols[index + 1] === 'http:',
-  );
-  if (!hasDowngrade) return null;
+  if (findDowngradingHops(hops).length === 0) return null;
   return createWarning(
     'DOWNGRADE',
     'A redirect moves from https to http, which others can read or change.',

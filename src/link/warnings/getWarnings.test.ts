@@ -104,7 +104,7 @@ describe('address warnings', () => {
 
   it('shows both spellings of an international host', () => {
     expect(getMessages(['https://bücher.example/'])).toEqual([
-      'bücher.example is also written xn--bcher-kva.example. Check that it’s the name you expect.',
+      'bücher.example is also written xn--bcher-kva.example. Some letters can pass for others.',
     ]);
   });
 

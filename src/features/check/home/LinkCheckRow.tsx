@@ -97,5 +97,6 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  inputUrl: { flexGrow: 1, maxWidth: '100%' },
+  // The badge moves to its own line when less than this width would remain.
+  inputUrl: { flexGrow: 1, flexBasis: 92 },
 }));

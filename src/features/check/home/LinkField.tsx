@@ -13,6 +13,9 @@ import { useCheckStore, useToastStore } from '../../stores';
 /** About five lines; longer text scrolls inside the field. */
 const MAX_INPUT_HEIGHT = 134;
 
+/** Longer text needs the icon's width. */
+const MAX_LENGTH_WITH_ICON = 28;
+
 type LinkFieldProps = { isEditable: boolean; onSubmit: () => void };
 
 export function LinkField({ isEditable, onSubmit }: LinkFieldProps) {
@@ -28,7 +31,7 @@ export function LinkField({ isEditable, onSubmit }: LinkFieldProps) {
       label="Link to check"
       isLabelHidden
       placeholder="Link to check"
-      icon={Link}
+      icon={inputText.length <= MAX_LENGTH_WITH_ICON ? Link : undefined}
       value={inputText}
       onChangeText={setInputText}
       readOnly={!isEditable}

@@ -78,5 +78,5 @@ function CheckResult({ check, isSaved }: { check: LinkCheck; isSaved: boolean })
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: 80 },
-  notices: { gap: SPACING.sm, marginTop: SPACING.lg },
+  notices: { gap: SPACING.sm, marginTop: SPACING.lg, marginBottom: -SPACING.xs },
 });

@@ -1,5 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ERROR_MESSAGES } from '../../../link/errorMessages';
 import type { LinkCheck } from '../../../link/types';
@@ -27,6 +27,7 @@ export function SafetyHeader({ check }: { check: LinkCheck }) {
   const { icon, title, headerColors } = VERDICT_APPEARANCES[verdict];
   const subtitle =
     verdict === 'failed' ? ERROR_MESSAGES[check.errorCode ?? 'HTTP_ERROR'] : ADVICE[verdict];
+  const isNarrowScreen = useWindowDimensions().width < 360;
   useAnnouncement(`${title}. ${splitUrlForDisplay(getLastUrl(check)).domain}. ${subtitle}`);
 
   return (
@@ -36,9 +37,9 @@ export function SafetyHeader({ check }: { check: LinkCheck }) {
       </HeaderBackdrop>
       <IconText
         icon={icon}
-        iconSize={32}
+        iconSize={isNarrowScreen ? 28 : 32}
         gap={SPACING.sm}
-        variant="display"
+        variant={isNarrowScreen ? 'headline' : 'display'}
         role="heading"
         color={headerColors.title}
       >

@@ -1,6 +1,7 @@
 import { isShortLink } from '../../../link/shorteners/shorteners';
 import type { ErrorCode, Hop, LinkCheck } from '../../../link/types';
 import { requireUrl } from '../../../link/url';
+import { findDowngradingHops } from '../../../link/warnings/findDowngradingHops';
 import { unwrapUrl } from '../../../link/wrappers/unwrapUrl';
 
 export type HopKind = 'redirect' | 'wrapper' | 'pending' | 'destination' | 'failed' | 'blocked';
@@ -31,13 +32,13 @@ const FAILURE_CAPTIONS: Record<ErrorCode, string> = {
 
 /** Describes each hop for the timeline. `outcome` is null while the last hop is pending. */
 export function describeHops(hops: Hop[], outcome: CheckOutcome | null): HopDescription[] {
+  const downgradingHops = findDowngradingHops(hops);
   return hops.map((hop, index) => {
     const isLast = index === hops.length - 1;
     if (isLast) return { hop, isDowngrade: false, ...describeLastHop(hop, outcome) };
 
     const kind = hop.redirectType === 'wrapper' ? 'wrapper' : 'redirect';
-    const isDowngrade =
-      kind === 'redirect' && hop.url.startsWith('https:') && !!hop.location?.startsWith('http:');
+    const isDowngrade = downgradingHops.includes(hop);
     return {
       hop,
       kind,
