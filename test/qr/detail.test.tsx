@@ -122,7 +122,7 @@ describe('Generate again', () => {
     await generatePassword('hunter2');
     await pressButton('Back');
     await pressButton('Show password');
-    await pressButton('Password, Password, Today');
+    await pressButton('Untitled, Password, Today');
 
     await pressButton('Generate again');
 

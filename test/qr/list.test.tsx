@@ -10,6 +10,7 @@ import {
   typeText,
 } from '../support/renderApp';
 import { failWrites } from './failWrites';
+import { insertCodes } from './insertCodes';
 import {
   generatePassword,
   getDrawnContents,
@@ -29,14 +30,8 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-/** Restarts the app with the Text codes "note 1" to "note <codeCount>". */
 async function restartWithCodes(codeCount) {
-  await phone.connection.runAsync(
-    `WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers WHERE n < ?)
-     INSERT INTO qr_codes
-     SELECT printf('%05d', n), 'text', 'note ' || n, NULL, 'M', 'note ' || n, ?, ? FROM numbers`,
-    [codeCount, '2026-01-15T12:00:00.000Z', '2026-01-15T12:00:00.000Z'],
-  );
+  await insertCodes(phone.connection, codeCount);
   await restartApp(phone, '/qr');
 }
 

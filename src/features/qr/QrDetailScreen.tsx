@@ -36,7 +36,7 @@ function QrDetailLoader({ id }: { id: string }) {
     return (
       <MessageScreen
         title="This code was deleted"
-        message="You can make it again on the QR tab."
+        message="Make it again on the QR tab."
         actionLabel="Go back"
         onAction={navigateBack}
       />

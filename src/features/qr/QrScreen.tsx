@@ -19,7 +19,7 @@ import { SavedCodesHeader } from './list/SavedCodesHeader';
 import { useListScrolling } from './list/useListScrolling';
 
 const TITLE = 'QR codes';
-const FORM_OVERLAP_HEIGHT = 66;
+const FORM_OVERLAP_HEIGHT = 68;
 
 /** Each mounted row encodes a symbol, so the list mounts at most a screen beyond the visible rows. */
 const VIRTUALIZATION_PROPS = {
@@ -88,7 +88,7 @@ export function QrScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xxl },
+  content: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingBottom: 36 },
   header: {
     marginHorizontal: -SPACING.lg,
     paddingHorizontal: SPACING.xl,

@@ -28,12 +28,12 @@ export function getPublicContent(payload: QrPayload): string {
  * The single-line title of a code that has no label.
  *
  * @example getDefaultTitle({ type: 'url', content: 'https://menu.example/a?b' }) // 'menu.example/a'
- * @example getDefaultTitle({ type: 'password', content: 'hunter2' }) // 'Password'
+ * @example getDefaultTitle({ type: 'password', content: 'hunter2' }) // 'Untitled'
  */
-export function getDefaultTitle(payload: QrPayload): string {
+function getDefaultTitle(payload: QrPayload): string {
   const url = payload.type === 'url' ? parseUrl(payload.content) : null;
   if (url) return `${url.host}${url.pathname}`.replace(/\/$/, '');
-  return getPublicContent(payload).replace(/\s+/g, ' ').trim() || QR_TYPE_NAMES[payload.type];
+  return getPublicContent(payload).replace(/\s+/g, ' ').trim() || 'Untitled';
 }
 
 export function getTitle(code: QrCode): string {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../ui/Text';
 import { TextButton } from '../../../ui/TextButton';
-import { SPACING } from '../../../ui/tokens';
+import { SIZE, SPACING } from '../../../ui/tokens';
 import { BackButton, navigateBack, TopBar } from '../../../ui/TopBar';
 import { QR_TYPE_NAMES } from '../content/describeQrCode';
 import type { QrCode } from '../qrCode';
@@ -45,7 +45,13 @@ export function DetailTopBar({ code }: { code: QrCode }) {
 }
 
 const styles = StyleSheet.create({
-  start: { width: SIDE_WIDTH, minWidth: 44, flexShrink: 100, alignItems: 'flex-start' },
+  // With large text, this spacer shrinks before the title does.
+  start: {
+    width: SIDE_WIDTH,
+    minWidth: SIZE.touchTarget,
+    flexShrink: 100,
+    alignItems: 'flex-start',
+  },
   title: { flexShrink: 1, textAlign: 'center' },
   deleteButton: { paddingHorizontal: SPACING.sm },
 });

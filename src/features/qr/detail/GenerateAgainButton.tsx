@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Replace from 'lucide-react-native/icons/replace';
+import Eraser from 'lucide-react-native/icons/eraser';
 import { useRef, useState } from 'react';
 
 import { Button } from '../../../ui/Button';
@@ -39,7 +39,7 @@ export function GenerateAgainButton({ payload }: { payload: QrPayload }) {
         onRequestClose={() => closeDialog(false)}
         // iOS cannot pop the screen that is still presenting the dialog.
         onClosed={() => isConfirmed.current && openForm()}
-        icon={Replace}
+        icon={Eraser}
         title="Replace what you typed?"
         message={`The ${QR_TYPE_NAMES[payload.type]} form has something you haven’t made into a code yet.`}
       >

@@ -5,7 +5,6 @@ import type { TextInput } from 'react-native';
 import { IconButton } from '../../../ui/IconButton';
 import { TextField } from '../../../ui/TextField';
 import { useQrStore } from '../../stores';
-import { getDefaultTitle } from '../content/describeQrCode';
 import type { QrCode } from '../qrCode';
 
 const MAX_LABEL_LENGTH = 200;
@@ -33,7 +32,7 @@ export function LabelField({ code, onSaved }: LabelFieldProps) {
     <TextField
       ref={input}
       label="Label"
-      placeholder={getDefaultTitle(code)}
+      placeholder="Add a label"
       value={text}
       onChangeText={saveText}
       onBlur={() => hasFailed && saveText(text)}

@@ -7,9 +7,9 @@ import { RADIUS, SPACING } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { QrSymbol } from '../symbol/QrSymbol';
 
-const MAX_SYMBOL_SIZE = 264;
+const MAX_SYMBOL_SIZE = 268;
 /** Keeps the tile's rounded corners outside the quiet zone. */
-const TILE_PADDING = 5;
+const TILE_PADDING = 6;
 const SYMBOL_MARGIN = SPACING.lg + SPACING.xxl + TILE_PADDING;
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }, { name: 'longpress', label: 'Save or share' }];
@@ -50,7 +50,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   tile: {
     padding: TILE_PADDING,
-    borderRadius: RADIUS.control,
+    borderRadius: RADIUS.card,
     backgroundColor: colors.qrBackground,
   },
 }));

@@ -22,5 +22,8 @@ export function NoteField() {
   );
 }
 
-// The maximum height keeps the whole field above the keyboard; longer text scrolls inside it.
-const styles = StyleSheet.create({ input: { minHeight: 102, maxHeight: 156 } });
+const styles = StyleSheet.create({
+  // The maximum height keeps the field above the keyboard. Longer text scrolls inside it, and a
+  // margin in place of the padding keeps that text off the border.
+  input: { minHeight: 76, maxHeight: 132, marginVertical: 14, paddingTop: 0, paddingBottom: 0 },
+});

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { SPACING } from '../../../ui/tokens';
 import { useQrStore } from '../../stores';
 import { useOpenSavedCode } from '../useOpenSavedCode';
 import { NoteField } from './NoteField';
@@ -21,7 +22,7 @@ export function QrFormCard() {
   const generateCode = () => void openSavedCode(submitForm);
 
   return (
-    <Card variant="form" isRaised>
+    <Card variant="form" isRaised style={styles.card}>
       <TypeSelector selectedType={type} onSelect={(newType) => updateForm({ type: newType })} />
       {type === 'url' && <WebsiteField onSubmit={generateCode} />}
       {/* The key masks the field again when the app replaces the password. */}
@@ -40,4 +41,7 @@ export function QrFormCard() {
   );
 }
 
-const styles = StyleSheet.create({ pressInterceptor: { pointerEvents: 'box-only' } });
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+  pressInterceptor: { pointerEvents: 'box-only' },
+});

@@ -40,7 +40,7 @@ export function ListStatus() {
   return (
     <EmptyState
       illustration={<EmptyQrCodesIllustration />}
-      title="Codes you make will appear here."
+      title={'Codes you make\nwill appear here.'}
     />
   );
 }

@@ -6,9 +6,10 @@ import { SIZE } from '../../../ui/tokens';
 import { useQrStore } from '../../stores';
 import type { QrCode } from '../qrCode';
 
-/** Scrolls the QR tab's list to the form when the app fills it, and to the results of a search. */
+/** Scrolls the QR tab to the form when it is filled or has an error, and to a search's results. */
 export function useListScrolling() {
   const formRevision = useQrStore((state) => state.formRevision);
+  const formError = useQrStore((state) => state.formError);
   const isSearching = useQrStore((state) => state.query !== '');
   const windowHeight = useWindowDimensions().height;
   const listRef = useRef<FlatList<QrCode>>(null);
@@ -18,6 +19,10 @@ export function useListScrolling() {
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [formRevision]);
+
+  useEffect(() => {
+    if (formError) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [formError]);
 
   // Below the form, the keyboard would cover the results. The compact title bar covers the top.
   const searchOffset = savedCodesY - SIZE.touchTarget;
