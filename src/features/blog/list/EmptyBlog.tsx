@@ -1,5 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
@@ -50,16 +50,27 @@ export function EmptyBlog() {
   const { actionLabel, ...text } = CONTENT[reason];
   const isDisconnected = reason === 'offline' || reason === 'failed';
   return (
-    <EmptyState {...text} illustration={<EmptyBlogIllustration hasOfflineBadge={isDisconnected} />}>
-      <Button
-        variant="tonal"
-        icon={RotateCw}
-        label={actionLabel}
-        onPress={refreshPosts}
-        style={styles.button}
-      />
-    </EmptyState>
+    <View style={styles.container}>
+      <EmptyState
+        {...text}
+        illustration={<EmptyBlogIllustration hasOfflineBadge={isDisconnected} />}
+      >
+        <Button
+          variant="tonal"
+          icon={RotateCw}
+          label={actionLabel}
+          onPress={refreshPosts}
+          style={styles.button}
+        />
+      </EmptyState>
+      <View style={styles.spacer} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.xxl } });
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 288 },
+  // Lifts the content slightly above the centre.
+  spacer: { flexGrow: 0.3 },
+  button: { paddingHorizontal: SPACING.xxl },
+});

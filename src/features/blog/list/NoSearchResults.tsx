@@ -25,30 +25,35 @@ export function NoSearchResults() {
 
   const subject = query.length > MAX_QUOTED_QUERY_LENGTH ? 'your search' : `“${query}”`;
   return (
-    <EmptyState
-      illustration={<NotFoundIllustration />}
-      title={`No tips match ${subject}`}
-      message="Try another word, or pick a tag."
-    >
-      <View style={styles.tags}>
-        {tags.map((tag) => (
-          <Touchable
-            key={tag}
-            accessibilityLabel={`Search for ${tag}`}
-            onPress={() => setQuery(tag)}
-            style={styles.tag}
-          >
-            <Text weight="semibold" color="primary">
-              {tag}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
-    </EmptyState>
+    <>
+      <EmptyState
+        illustration={<NotFoundIllustration />}
+        title={`No tips match ${subject}`}
+        message="Try another word, or pick a tag."
+      >
+        <View style={styles.tags}>
+          {tags.map((tag) => (
+            <Touchable
+              key={tag}
+              accessibilityLabel={`Search for ${tag}`}
+              onPress={() => setQuery(tag)}
+              style={styles.tag}
+            >
+              <Text weight="semibold" color="primary">
+                {tag}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      </EmptyState>
+      <View style={styles.spacer} />
+    </>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  // Lifts the tags towards the area that the keyboard leaves visible.
+  spacer: { flexGrow: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
   tag: {
     maxWidth: '100%',

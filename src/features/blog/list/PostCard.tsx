@@ -67,7 +67,7 @@ const useStyles = createStylesHook((colors) => ({
   target: { marginBottom: CARD_GAP },
   content: { padding: SPACING.lg, paddingTop: 14 },
   // The end padding reserves the dot's width, so that reading a post does not rewrap its title.
-  titleRow: { paddingEnd: SPACING.lg },
+  titleRow: { paddingEnd: SPACING.xl },
   unreadDot: {
     position: 'absolute',
     top: SPACING.sm,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../ui/Banner';
 import { TextButton } from '../../../ui/TextButton';
+import { SPACING } from '../../../ui/tokens';
 import { useBlogStore, useNetworkStore } from '../../stores';
 import { CARD_GAP } from './PostCard';
 
@@ -22,7 +23,14 @@ export function SyncBanner() {
       <Banner
         icon={CircleAlert}
         message="Couldn’t get new tips."
-        action={<TextButton label="Retry" color="onInverseSurface" onPress={refreshPosts} />}
+        action={
+          <TextButton
+            label="Retry"
+            color="onInverseSurface"
+            onPress={refreshPosts}
+            style={styles.action}
+          />
+        }
       />
     );
   }
@@ -31,4 +39,7 @@ export function SyncBanner() {
   return <View style={styles.container}>{renderBanner()}</View>;
 }
 
-const styles = StyleSheet.create({ container: { marginBottom: CARD_GAP } });
+const styles = StyleSheet.create({
+  container: { marginBottom: CARD_GAP },
+  action: { paddingVertical: SPACING.sm },
+});

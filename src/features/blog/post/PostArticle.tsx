@@ -44,7 +44,13 @@ export function PostArticle({ post }: { post: BlogPost }) {
       >
         <View style={styles.header}>
           <HeaderBackdrop color="primaryContainer" overlapHeight={0} />
-          <Text variant="display" role="heading">
+          <Text
+            variant="display"
+            role="heading"
+            textBreakStrategy="balanced"
+            lineBreakStrategyIOS="push-out"
+            style={styles.title}
+          >
             {title}
           </Text>
           <PostMetadata
@@ -64,5 +70,6 @@ export function PostArticle({ post }: { post: BlogPost }) {
 const styles = StyleSheet.create({
   barTitle: { flex: 1, alignItems: 'center', marginEnd: SIZE.touchTarget },
   header: { gap: SPACING.lg, padding: SPACING.xxl, paddingTop: SPACING.sm },
+  title: { maxWidth: 300 },
   body: { padding: SPACING.xxl },
 });
