@@ -1,4 +1,4 @@
-import { splitQuery, splitWebUrl } from '../wrappers/rawUrl';
+import { splitQuery, splitWebUrl } from '../rawUrl';
 import { findWrapperRule, unwrapUrl } from '../wrappers/unwrapUrl';
 import { hasSignature } from './hasSignature';
 import { removeTrackers } from './removeTrackers';

@@ -1,4 +1,4 @@
-import type { QueryPair } from '../wrappers/rawUrl';
+import type { QueryPair } from '../rawUrl';
 
 /** Keys that hold a signature whatever else the query contains. */
 const SIGNATURE_KEYS = new Set([

@@ -1,4 +1,4 @@
-import { joinQuery, type QueryPair, type RawUrl } from '../wrappers/rawUrl';
+import { joinQuery, type QueryPair, type RawUrl } from '../rawUrl';
 
 const UNSUBSCRIBE_PATTERN =
   /unsub(?:scri|\b)|opt[-_]?out|abmeld|abbestell|afmeld|desabonn|desinscri|descadastr|darse-de-baja/i;

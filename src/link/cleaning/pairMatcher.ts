@@ -1,5 +1,5 @@
-import { splitWordList } from '../wrappers/hostIndex';
-import type { QueryPair } from '../wrappers/rawUrl';
+import { splitWordList } from '../tables/wordList';
+import type { QueryPair } from '../rawUrl';
 import type { KeyList } from './rules/types';
 
 type PairMatcher = (pair: QueryPair) => boolean;

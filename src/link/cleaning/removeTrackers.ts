@@ -1,5 +1,5 @@
-import { createHostLookup } from '../wrappers/hostIndex';
-import { getRawKey, joinQuery, type QueryPair, type RawUrl } from '../wrappers/rawUrl';
+import { createHostLookup } from '../tables/hostIndex';
+import { getRawKey, joinQuery, type QueryPair, type RawUrl } from '../rawUrl';
 import { isSubscriptionPage } from './isSubscriptionPage';
 import { getPairMatcher } from './pairMatcher';
 import { GENERAL_KEYS, RECIPIENT_KEYS } from './rules/generalTrackers';

@@ -1,4 +1,4 @@
-import type { WordList } from '../wrappers/hostIndex';
+import type { WordList } from '../tables/wordList';
 
 type ShortenerRule = {
   hosts: WordList;

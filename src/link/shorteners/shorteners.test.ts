@@ -1,6 +1,6 @@
 import { URL } from 'whatwg-url-minimum';
 
-import { splitWordList } from '../wrappers/hostIndex';
+import { splitWordList } from '../tables/wordList';
 import { SHORTENER_RULES } from './shortenerRules';
 import { isShortenerHost, isShortenerWarningPage, isShortLink, requiresGet } from './shorteners';
 

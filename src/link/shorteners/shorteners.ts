@@ -1,5 +1,5 @@
 import type { ParsedUrl } from '../url';
-import { createHostLookup } from '../wrappers/hostIndex';
+import { createHostLookup } from '../tables/hostIndex';
 import { SHORTENER_RULES, WARNING_PAGE_RULES } from './shortenerRules';
 
 // A shortener's own pages: the home page, or a first path segment that services reserve.

@@ -1,7 +1,7 @@
 import { isShortenerHost, isShortenerWarningPage } from '../shorteners/shorteners';
 import type { Warning } from '../types';
 import { getRegistrableDomain, type ParsedUrl } from '../url';
-import { splitWebUrl } from '../wrappers/rawUrl';
+import { splitWebUrl } from '../rawUrl';
 import { findWrapperRule } from '../wrappers/unwrapUrl';
 import { getBlockingWarningCode } from './blocking/getBlockingWarningCode';
 import type { CheckEvidence } from './checkEvidence';

@@ -1,4 +1,4 @@
-import { decodeAsciiEscapes, joinQuery, splitQuery, type RawUrl } from './rawUrl';
+import { decodeAsciiEscapes, joinQuery, splitQuery, type RawUrl } from '../rawUrl';
 
 const AMP_PATH_PATTERN = /^\/\w+\/(s\/)?([^/]+\.[^/]+(?:\/.*)?)$/;
 const AMP_CACHE_KEYS = new Set(['amp_gsa', 'amp_js_v', 'amp_r', 'usqp']);

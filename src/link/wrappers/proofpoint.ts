@@ -1,5 +1,5 @@
 import { decodeBase64, escapeHighBytes } from './base64';
-import { decodeAsciiEscapes, type RawUrl } from './rawUrl';
+import { decodeAsciiEscapes, type RawUrl } from '../rawUrl';
 import { getUniqueValue } from './targetReaders';
 
 const V3_PATH_PREFIX = '/v3/__';

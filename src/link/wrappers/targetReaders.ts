@@ -1,5 +1,5 @@
 import { decodeBase64, escapeHighBytes } from './base64';
-import { decodeAsciiEscapes, getRawKey, getRawValue, splitQuery, type RawUrl } from './rawUrl';
+import { decodeAsciiEscapes, getRawKey, getRawValue, splitQuery, type RawUrl } from '../rawUrl';
 
 /** Returns the decoded target of a wrapper URL, or null if it is absent, malformed or ambiguous. */
 export type TargetReader = (url: RawUrl) => string | null;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { splitWordList } from './hostIndex';
+import { splitWordList } from '../tables/wordList';
 import { WRAPPER_RULES } from './rules/wrapperRules';
 import { unwrapUrl } from './unwrapUrl';
 

@@ -1,6 +1,6 @@
 import { parseUrl } from '../url';
-import { createHostLookup } from './hostIndex';
-import { splitWebUrl, type RawUrl } from './rawUrl';
+import { createHostLookup } from '../tables/hostIndex';
+import { splitWebUrl, type RawUrl } from '../rawUrl';
 import type { WrapperRule } from './rules/types';
 import { WRAPPER_RULES } from './rules/wrapperRules';
 

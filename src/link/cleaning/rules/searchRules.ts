@@ -1,4 +1,4 @@
-import { GOOGLE_HOSTS } from '../../wrappers/googleHosts';
+import { GOOGLE_HOSTS } from '../../tables/googleHosts';
 import type { SiteRule } from './types';
 
 const GOOGLE_MAPS_HOSTS = `${GOOGLE_HOSTS} maps.google.com`;

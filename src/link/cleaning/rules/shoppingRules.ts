@@ -1,4 +1,4 @@
-import { prefixHosts } from '../../wrappers/hostIndex';
+import { prefixHosts } from '../../tables/wordList';
 import type { SiteRule } from './types';
 
 const AMAZON_DOMAINS = prefixHosts(

@@ -1,4 +1,4 @@
-import { splitWordList } from '../../wrappers/hostIndex';
+import { splitWordList } from '../../tables/wordList';
 import { cleanUrl } from '../cleanUrl';
 import { GENERAL_KEYS, RECIPIENT_KEYS } from './generalTrackers';
 import { SITE_RULES } from './siteRules';

@@ -1,4 +1,4 @@
-import type { WordList } from '../../wrappers/hostIndex';
+import type { WordList } from '../../tables/wordList';
 
 /**
  * Query keys, matched without regard to case. `utm_*` matches every key with that prefix, and

@@ -1,4 +1,4 @@
-import type { WordList } from '../../wrappers/hostIndex';
+import type { WordList } from '../../tables/wordList';
 
 /** Actions that a mailed link performs once: reset, confirm, accept and unsubscribe. */
 export const ONE_TIME_ACTIONS: WordList = `

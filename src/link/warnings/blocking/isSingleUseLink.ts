@@ -1,7 +1,7 @@
 import { cleanUrl } from '../../cleaning/cleanUrl';
 import type { ParsedUrl } from '../../url';
-import { splitWordList } from '../../wrappers/hostIndex';
-import { createLazyValue } from '../createLazyValue';
+import { splitWordList } from '../../tables/wordList';
+import { createLazyValue } from '../../tables/createLazyValue';
 import { decodePercentEscapes } from '../decodePercentEscapes';
 import { CONTENT_SEGMENTS } from './actionWords';
 import { isLongToken, isRandomToken } from './isRandomToken';

@@ -1,5 +1,5 @@
-import { splitWordList } from '../../wrappers/hostIndex';
-import { createLazyValue } from '../createLazyValue';
+import { splitWordList } from '../../tables/wordList';
+import { createLazyValue } from '../../tables/createLazyValue';
 import { createVocabulary, splitIntoWords } from '../splitIntoWords';
 import { ONE_TIME_ACTIONS, ROUTE_QUALIFIERS, SIGN_IN_ACTIONS } from './actionWords';
 

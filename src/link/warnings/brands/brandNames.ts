@@ -1,5 +1,5 @@
-import { splitWordList } from '../../wrappers/hostIndex';
-import { createLazyValue } from '../createLazyValue';
+import { splitWordList } from '../../tables/wordList';
+import { createLazyValue } from '../../tables/createLazyValue';
 import { BRAND_CATEGORIES } from './data/brandCategories';
 import type { Brand } from './data/types';
 

@@ -1,5 +1,5 @@
-import { splitWordList } from '../../wrappers/hostIndex';
-import { createLazyValue } from '../createLazyValue';
+import { splitWordList } from '../../tables/wordList';
+import { createLazyValue } from '../../tables/createLazyValue';
 import { getBrandNames, type BrandName } from './brandNames';
 import { ORDINARY_WORDS } from './data/hostWords';
 import { getSkeleton } from './getSkeleton';

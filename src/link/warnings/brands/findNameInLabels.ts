@@ -1,5 +1,5 @@
-import { splitWordList } from '../../wrappers/hostIndex';
-import { createLazyValue } from '../createLazyValue';
+import { splitWordList } from '../../tables/wordList';
+import { createLazyValue } from '../../tables/createLazyValue';
 import { createVocabulary, splitIntoWords, type Word } from '../splitIntoWords';
 import { getBrandNames, type BrandName } from './brandNames';
 import { NEUTRAL_WORDS, REGION_CODES } from './data/hostWords';

@@ -1,4 +1,4 @@
-import { createLazyValue } from '../createLazyValue';
+import { createLazyValue } from '../../tables/createLazyValue';
 
 const NON_ASCII = /[^ -~]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;

@@ -1,8 +1,8 @@
 import { parse } from 'tldts';
 
 import { getRegistrableDomain } from '../../url';
-import { splitWordList } from '../../wrappers/hostIndex';
-import { createLazyValue } from '../createLazyValue';
+import { splitWordList } from '../../tables/wordList';
+import { createLazyValue } from '../../tables/createLazyValue';
 import { decodeHostname, splitHostname } from '../hostname';
 import { getBrandNames } from './brandNames';
 import { BRAND_CATEGORIES } from './data/brandCategories';

@@ -1,6 +1,6 @@
 import { AMP_VIEWER_FRAGMENT, readAmpCacheTarget, readAmpViewerTarget } from '../amp';
-import { GOOGLE_HOSTS } from '../googleHosts';
-import { prefixHosts } from '../hostIndex';
+import { GOOGLE_HOSTS } from '../../tables/googleHosts';
+import { prefixHosts } from '../../tables/wordList';
 import {
   createBase64QueryReader,
   createPathReader,

@@ -1,4 +1,4 @@
-import type { WordList } from '../hostIndex';
+import type { WordList } from '../../tables/wordList';
 import type { TargetReader } from '../targetReaders';
 
 export type WrapperRule = {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { parse } from 'tldts';
 
 import { SHORTENER_RULES } from '../../../shorteners/shortenerRules';
-import { splitWordList } from '../../../wrappers/hostIndex';
+import { splitWordList } from '../../../tables/wordList';
 import { WRAPPER_RULES } from '../../../wrappers/rules/wrapperRules';
 import { getBrandWarnings } from '../brandWarnings';
 import { getSkeleton } from '../getSkeleton';

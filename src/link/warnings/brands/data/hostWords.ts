@@ -1,4 +1,4 @@
-import type { WordList } from '../../../wrappers/hostIndex';
+import type { WordList } from '../../../tables/wordList';
 
 /** Words about an account or its credentials. They count with a name of any brand. */
 export const ACCOUNT_KEYWORDS: WordList = `

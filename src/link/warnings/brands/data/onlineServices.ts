@@ -1,4 +1,4 @@
-import { GOOGLE_HOSTS } from '../../../wrappers/googleHosts';
+import { GOOGLE_HOSTS } from '../../../tables/googleHosts';
 import type { BrandCategory } from './types';
 
 export const ONLINE_SERVICES: BrandCategory = {

@@ -1,4 +1,4 @@
-import type { WordList } from '../../../wrappers/hostIndex';
+import type { WordList } from '../../../tables/wordList';
 
 const CODE_AND_DOCUMENTATION = `
   bitbucket.io github.io gitlab.io js.org readme.io readthedocs.io readthedocs.org sourceforge.io

@@ -1,19 +1,10 @@
-/** Entries separated by white space, which keeps a table row on few lines. */
-export type WordList = string;
+import { createLazyValue } from './createLazyValue';
+import { splitWordList, type WordList } from './wordList';
 
 type HostRow = {
   /** `example.com` matches that host and `www.example.com`; `*.example.com` adds every subdomain. */
   hosts: WordList;
 };
-
-export function splitWordList(wordList: WordList): string[] {
-  return wordList.match(/\S+/g) ?? [];
-}
-
-/** @example prefixHosts('maps.', 'a.example b.example') // 'maps.a.example maps.b.example' */
-export function prefixHosts(prefix: string, hosts: WordList): WordList {
-  return hosts.replace(/\S+/g, `${prefix}$&`);
-}
 
 /**
  * Returns a function that finds the rows whose `hosts` match a lower-case host. The index is built
@@ -22,9 +13,9 @@ export function prefixHosts(prefix: string, hosts: WordList): WordList {
 export function createHostLookup<Row extends HostRow>(
   rows: readonly Row[],
 ): (host: string) => Row[] {
-  let rowsByPattern: Map<string, Row[]> | undefined;
+  const getRowsByPattern = createLazyValue(() => indexRows(rows));
   return (host) => {
-    rowsByPattern ??= indexRows(rows);
+    const rowsByPattern = getRowsByPattern();
     const matchingRows: Row[] = [];
     for (const pattern of listMatchingPatterns(host)) {
       const patternRows = rowsByPattern.get(pattern);

@@ -1,4 +1,4 @@
-import { prefixHosts, type WordList } from './hostIndex';
+import { prefixHosts, type WordList } from './wordList';
 
 // Listed one by one: under any other suffix, the name "google" may belong to anyone.
 const GOOGLE_SUFFIXES: WordList = `
