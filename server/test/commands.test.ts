@@ -1,7 +1,7 @@
 import { runWithClient } from '../src/database/runWithClient';
 import { runServerCommand, startServerProcess } from './commands';
 import { startDatabaseProxy } from './databaseProxy';
-import { createPostFile, publishFiles } from './posts';
+import { createPostFile, publishFiles } from './postFiles';
 import { createTestSchema } from './testSchema';
 import { waitForBlockedQuery } from './waitForBlockedQuery';
 

@@ -1,13 +1,13 @@
+import { createPost } from '../../test/blog/postFixtures';
 import { createPool } from '../src/database/createPool';
 import { getPostIds, getPosts } from '../src/database/postQueries';
 import { publishPosts } from '../src/database/publishPosts';
 import { runWithClient } from '../src/database/runWithClient';
-import { createSourcePost } from './posts';
 import { createPublishedSchema } from './testSchema';
 import { waitForBlockedQuery } from './waitForBlockedQuery';
 
-const first = createSourcePost('first');
-const second = createSourcePost('second');
+const first = createPost('first');
+const second = createPost('second');
 const editedFirst = { ...first, title: 'Edited' };
 
 let schema;
@@ -39,7 +39,7 @@ async function getIdsAfter(cursor) {
 
 it('reports the added, updated and removed ids', async () => {
   await publish([first, second]);
-  expect(await publish([editedFirst, createSourcePost('third')])).toEqual({
+  expect(await publish([editedFirst, createPost('third')])).toEqual({
     addedIds: ['third'],
     updatedIds: ['first'],
     removedIds: ['second'],
@@ -121,7 +121,7 @@ describe('the cursor', () => {
 });
 
 describe('a scheduled post', () => {
-  const scheduled = createSourcePost('scheduled', { publishedAt: '2999-01-01T00:00:00.000Z' });
+  const scheduled = createPost('scheduled', { publishedAt: '2999-01-01T00:00:00.000Z' });
 
   it('is in neither list before its date', async () => {
     await publish([first, scheduled]);

@@ -3,7 +3,7 @@ import { createHttpBlogSource } from '../../src/features/blog/createHttpBlogSour
 import { syncPosts } from '../../src/features/blog/syncPosts';
 import { openTestDatabase } from '../../test/support/sqliteConnection';
 import { startServerProcess } from './commands';
-import { createPostFile, publishFiles } from './posts';
+import { createPostFile, publishFiles } from './postFiles';
 import { createTestSchema } from './testSchema';
 
 let schema;

@@ -1,4 +1,4 @@
-import { createPostFile, runWithPostFiles } from '../../test/posts';
+import { createPostFile, runWithPostFiles } from '../../test/postFiles';
 import { POSTS_DIRECTORY, readPostFiles } from './readPostFiles';
 
 it('accepts every post in server/posts', async () => {

@@ -2,21 +2,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import type { SourcePost } from '../src/postFiles/parsePostFile';
 import { runServerCommand } from './commands';
-
-export function createSourcePost(id: string, overrides: Partial<SourcePost> = {}): SourcePost {
-  return {
-    id,
-    slug: id,
-    title: `Title of ${id}`,
-    summary: `Summary of ${id}`,
-    bodyMarkdown: `Body of ${id}`,
-    tags: ['links'],
-    publishedAt: '2020-01-01T00:00:00.000Z',
-    ...overrides,
-  };
-}
 
 export function createPostFile(title: string): string {
   return `---\ntitle: ${title}\nsummary: A tip.\ntags: [links]\npublishedAt: 2020-01-01\n---\n\nBody.\n`;
