@@ -7,7 +7,8 @@ export function RouteIllustration() {
   return (
     <Svg
       aria-hidden
-      width="128"
+      width="100%"
+      preserveAspectRatio="xMaxYMid"
       height="92"
       viewBox="0 0 128 92"
       fill="none"

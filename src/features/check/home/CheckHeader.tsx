@@ -35,14 +35,13 @@ const styles = StyleSheet.create({
   header: { marginHorizontal: -SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   hero: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.xl, paddingBottom: 2 },
   headline: {
-    flexGrow: 1,
     flexShrink: 0,
     maxWidth: '100%',
     paddingTop: 6,
     paddingBottom: 10,
     paddingEnd: SPACING.xs,
   },
-  // On a narrow screen the illustration is cropped, so that the headline keeps its two lines.
-  illustration: { flexShrink: 1, overflow: 'hidden' },
+  // The illustration shrinks to the width that the headline leaves.
+  illustration: { flex: 1 },
   banner: { paddingHorizontal: SPACING.lg },
 });

@@ -11,8 +11,9 @@ import { SwipeToDelete } from '../../../ui/SwipeToDelete';
 import { Text } from '../../../ui/Text';
 import { createStylesHook } from '../../../ui/theme';
 import { RADIUS, SPACING } from '../../../ui/tokens';
-import { HostText, UrlLine } from '../../../ui/UrlText';
+import { UrlLine } from '../../../ui/UrlText';
 import { useHistoryStore, useToastStore } from '../../stores';
+import { DestinationText } from '../DestinationText';
 import { getLastUrl, getVerdict, VERDICT_APPEARANCES } from '../verdict';
 import { SafetyBadge } from './SafetyBadge';
 
@@ -28,9 +29,8 @@ export const LinkCheckRow = memo(function LinkCheckRow({
   const deleteCheck = useHistoryStore((state) => state.deleteCheck);
   const showError = useToastStore((state) => state.showError);
   const verdict = getVerdict(check);
-  const lastUrl = getLastUrl(check);
   const time = formatRelativeTime(check.createdAt, now);
-  const { domain } = splitUrlForDisplay(lastUrl);
+  const { domain } = splitUrlForDisplay(getLastUrl(check));
 
   function deleteRow() {
     playHaptic('medium');
@@ -59,7 +59,7 @@ export const LinkCheckRow = memo(function LinkCheckRow({
               <SafetyBadge verdict={verdict} />
             </View>
             <View style={styles.line}>
-              <HostText url={lastUrl} variant="field" />
+              <DestinationText check={check} variant="field" />
               <Text variant="footnote" color="textSecondary">
                 {time}
               </Text>
@@ -96,7 +96,8 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
   },
   // The badge moves to its own line when less than this width would remain.
-  inputUrl: { flexGrow: 1, flexBasis: 92 },
+  inputUrl: { flexGrow: 1, flexBasis: 116 },
 }));

@@ -17,7 +17,8 @@ import { CleanedLinkSection } from './CleanedLinkSection';
 import { DestinationCard } from './DestinationCard';
 import { FullLinksSection } from './FullLinksSection';
 import { ResultActionBar } from './ResultActionBar';
-import { ResultTopBar, SafetyHeader } from './SafetyHeader';
+import { ResultTopBar } from './ResultTopBar';
+import { SafetyHeader } from './SafetyHeader';
 import { StopNotice } from './StopNotice';
 import { WarningList } from './WarningList';
 

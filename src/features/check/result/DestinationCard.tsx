@@ -13,9 +13,9 @@ import { formatCount, formatRelativeTime } from '../../../ui/format';
 import { IconText } from '../../../ui/IconText';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
-import { HostText } from '../../../ui/UrlText';
 import { useCurrentTime } from '../../shell/useCurrentTime';
-import { getLastUrl, getVerdict } from '../verdict';
+import { DestinationText } from '../DestinationText';
+import { getVerdict } from '../verdict';
 
 export function DestinationCard({ check }: { check: LinkCheck }) {
   const time = formatRelativeTime(check.createdAt, useCurrentTime());
@@ -33,8 +33,10 @@ export function DestinationCard({ check }: { check: LinkCheck }) {
           Checked {time.replace(/^[A-Z]/, (letter) => letter.toLowerCase())}
         </Text>
       </View>
-      <HostText url={getLastUrl(check)} variant="host" />
-      <Text style={styles.summary}>{getSummary(check)}</Text>
+      <DestinationText check={check} variant="host" />
+      <Text numberOfLines={3} style={styles.summary}>
+        {getSummary(check)}
+      </Text>
       <Divider />
       <View style={[styles.row, styles.facts]}>
         <IconText icon={Route} variant="footnote" weight="semibold">

@@ -15,7 +15,10 @@ import { useCopyCleanLink } from '../useCopyCleanLink';
 import { isWebLink } from '../verdict';
 import { FullUrl } from './FullUrl';
 
-export function FullLinksSection({ check: { inputUrl, finalUrl } }: { check: LinkCheck }) {
+export function FullLinksSection({ check }: { check: LinkCheck }) {
+  const { inputUrl, finalUrl, cleanedUrl } = check;
+  // The section would only repeat the cleaned link.
+  if (finalUrl === null && inputUrl === cleanedUrl) return null;
   return (
     <>
       <SectionHeader title="Full links" />
