@@ -22,6 +22,7 @@ async function readBundle(exportDirectory: string, platform: string) {
 
 export async function checkBundles(temporaryDirectory: string): Promise<void> {
   const exportDirectory = path.join(temporaryDirectory, 'export');
+  // As in a Gradle release build, a source map moves the debug information out of the bytecode.
   const exportArguments = ['export', '--source-maps', '--output-dir', exportDirectory];
   // What Gradle and Xcode run in a release build.
   const embedArguments = [
