@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import * as describeQrCode from '../../src/features/qr/content/describeQrCode';
 import {
@@ -59,6 +60,16 @@ describe('rows', () => {
 
     expect(screen.getByText('5,000 codes')).toBeOnTheScreen();
     expect(getDrawnContents()).toHaveLength(6);
+  });
+
+  it('loads the next page at the end of the list', async () => {
+    await restartWithCodes(100);
+    const list = screen.UNSAFE_getByType(FlatList);
+
+    fireEvent(list, 'endReached');
+    await advanceTimers();
+
+    expect(list.props.data).toHaveLength(80);
   });
 
   it('renders no row again while the user types in the form', async () => {

@@ -73,6 +73,7 @@ describe('saveLabel', () => {
     ['  Door note ', 'Door note'],
     ['   ', null],
     ['a\0b\uD83D', 'ab'],
+    ['a\uDE00b😀', 'ab😀'],
   ])('stores %j as %j', async (text, expected) => {
     const { id } = await saveLabelledText('hello', text);
 

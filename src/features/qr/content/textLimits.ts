@@ -9,8 +9,8 @@ export const MAX_CONTENT_BYTE_COUNT = 2331;
 export const MAX_SSID_BYTE_COUNT = 32;
 
 // On iOS, expo-sqlite binds text as a C string, which ends at NUL. A lone surrogate has no UTF-8
-// form, and the encoder throws on it. With the `u` flag, the range does not match a valid pair.
-const UNSUPPORTED_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+// form, and the encoder throws on it. The group captures a valid pair, which is kept.
+const PAIR_OR_UNSUPPORTED_UNIT = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
 
 /** Counts grapheme clusters, so an emoji sequence or a letter with its accents is one. */
 export function countCharacters(text: string): number {
@@ -22,9 +22,9 @@ export function countUtf8Bytes(text: string): number {
 }
 
 export function removeUnsupportedCharacters(text: string): string {
-  return text.replace(UNSUPPORTED_CHARACTERS, '');
+  return text.replace(PAIR_OR_UNSUPPORTED_UNIT, '$1');
 }
 
 export function hasUnsupportedCharacter(text: string): boolean {
-  return text.search(UNSUPPORTED_CHARACTERS) !== -1;
+  return removeUnsupportedCharacters(text) !== text;
 }

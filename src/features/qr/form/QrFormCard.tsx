@@ -1,5 +1,5 @@
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -28,20 +28,20 @@ export function QrFormCard() {
       {/* The key masks the field again when the app replaces the password. */}
       {type === 'password' && <PasswordFields key={formRevision} onSubmit={generateCode} />}
       {type === 'text' && <NoteField />}
-      {/* A press on the disabled button reaches this view, so that the field says what is missing. */}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={generateCode}
-        style={isEmpty && styles.pressInterceptor}
-      >
+      <View>
         <Button label="Generate" icon={QrCodeIcon} isDisabled={isEmpty} onPress={generateCode} />
-      </Pressable>
+        {/* A press on the disabled button still validates, so that the field says what is missing. */}
+        {isEmpty && (
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={generateCode}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
-  pressInterceptor: { pointerEvents: 'box-only' },
-});
+const styles = StyleSheet.create({ card: { gap: SPACING.md } });

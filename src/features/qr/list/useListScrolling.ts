@@ -1,4 +1,4 @@
-import { useScrollToTop } from 'expo-router';
+import { useIsFocused, useScrollToTop } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type FlatList, type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
@@ -16,9 +16,14 @@ export function useListScrolling() {
   const [savedCodesY, setSavedCodesY] = useState(0);
   useScrollToTop(listRef);
 
+  // The form is filled while QR Detail covers the list, and a hidden list ignores scroll commands.
+  const isFocused = useIsFocused();
+  const shownRevision = useRef(formRevision);
   useEffect(() => {
+    if (!isFocused || shownRevision.current === formRevision) return;
+    shownRevision.current = formRevision;
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [formRevision]);
+  }, [isFocused, formRevision]);
 
   useEffect(() => {
     if (formError) listRef.current?.scrollToOffset({ offset: 0 });

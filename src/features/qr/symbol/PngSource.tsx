@@ -32,7 +32,7 @@ export function PngSource({ content, ref }: PngSourceProps) {
   useImperativeHandle(ref, () => ({ capturePng: () => captureSvg(svgRef.current, captureSize) }));
 
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.clip]}>
+    <View aria-hidden style={styles.clip}>
       <View style={{ width: pointSize, height: pointSize }}>
         <QrSymbol content={content} size={pointSize} hasQuietZone svgRef={svgRef} />
       </View>
@@ -58,4 +58,7 @@ function captureSvg(svg: Svg | null, size: number): Promise<string> {
   });
 }
 
-const styles = StyleSheet.create({ clip: { overflow: 'hidden', pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  // One point on screen is enough for the whole view to be drawn.
+  clip: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
+});
