@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { PNG } from 'pngjs';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
-import { generateCode, openExportSheet } from './qrActions';
+import { generateCode, openExportSheet } from './support/qrActions';
 import { pressButton } from './support/actions';
 import { startPreview } from './support/startPreview';
 

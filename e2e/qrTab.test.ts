@@ -1,4 +1,4 @@
-import { fillQrForm, generateCode } from './qrActions';
+import { fillQrForm, generateCode } from './support/qrActions';
 import { pressButton } from './support/actions';
 import { startPreview } from './support/startPreview';
 

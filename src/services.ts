@@ -37,6 +37,8 @@ export type Services = {
   shareImage(image: PngImage): Promise<void>;
   saveImage(image: PngImage): Promise<'saved' | 'cancelled'>;
   deleteExportedImages(): Promise<void>;
+  /** Deletes only the exported images that no receiving app can still be reading. */
+  deleteExpiredImages(): Promise<void>;
 
   playHaptic(effect: HapticEffect): void;
   getCurrentTime(): Date;

@@ -24,6 +24,7 @@ export function createBrowserServices(relayOrigin: string) {
     },
     // The preview writes no file of its own and has no vibration motor.
     deleteExportedImages: async () => undefined,
+    deleteExpiredImages: async () => undefined,
     playHaptic: () => undefined,
   } satisfies Partial<Services>;
 }

@@ -20,6 +20,7 @@
       }
       /* The rules below make the browser draw text and fields as a phone does. */
       * {
+        overflow-anchor: none;
         scrollbar-width: none;
         text-rendering: geometricPrecision;
       }

@@ -7,7 +7,7 @@ import {
   openExportSheet,
   type QrInput,
   selectType,
-} from '../qrActions';
+} from '../support/qrActions';
 import { pressButton, scrollBy } from '../support/actions';
 import type { Scenes } from './scene';
 

@@ -1,4 +1,4 @@
-import { pressButton } from '../support/actions';
+import { pasteText, pressButton } from '../support/actions';
 import { openWithHistory } from './checkScenes';
 import type { Scenes } from './scene';
 
@@ -22,11 +22,11 @@ export const SHELL_SCENES: Scenes = {
     await page.getByText('Your saved data couldn’t be opened').waitFor();
   },
   async 'error-render'(page) {
-    // The Check screen formats a count while it renders.
-    await page.addInitScript(
-      'delete Number.prototype.toLocaleString; delete Object.prototype.toLocaleString',
-    );
     await page.goto('/');
+    await pasteText(page, 'go.example');
+    // The live route formats its redirect count while it renders.
+    await page.evaluate('Number.prototype.toLocaleString = undefined');
+    await pressButton(page, 'Check');
     await page.getByText('Something went wrong').waitFor();
   },
 };

@@ -2,7 +2,7 @@ import type { ErrorCode } from './types';
 
 export type HttpMethod = 'HEAD' | 'GET';
 
-export type FetchOptions = {
+type FetchOptions = {
   /** Request headers. The checker supplies User-Agent, Accept and Cookie here. */
   headers?: Record<string, string>;
   /** Aborting closes the socket and rejects with the code `CANCELLED`. */

@@ -50,6 +50,13 @@ export function requireUrl(text: string): ParsedUrl {
   return url;
 }
 
+/** Throws unless `text` is an absolute http or https URL. */
+export function requireWebUrl(text: string): ParsedUrl {
+  const url = parseUrl(text);
+  if (!url || !isWebUrl(url)) throw new TypeError('url must be an http or https URL.');
+  return url;
+}
+
 export function isWebUrl(url: ParsedUrl): boolean {
   return url.protocol === 'https:' || url.protocol === 'http:';
 }
@@ -78,4 +85,11 @@ export function isSameSite(left: ParsedUrl, right: ParsedUrl): boolean {
 export function removeFragment(href: string): string {
   const fragmentIndex = href.indexOf('#');
   return fragmentIndex === -1 ? href : href.slice(0, fragmentIndex);
+}
+
+/** Returns a web URL without its userinfo and fragment, which never leave the device. */
+export function getRequestUrl(url: ParsedUrl): string {
+  const href = removeFragment(url.href);
+  const pathIndex = href.indexOf('/', `${url.protocol}//`.length);
+  return url.origin + href.slice(pathIndex);
 }

@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../services';
-import { deleteExportedImages } from './exportedImages';
+import { deleteExpiredImages, deleteExportedImages } from './exportedImages';
 import { subscribeToForeground } from './foreground';
 import { playHaptic } from './haptics';
 import { subscribeToIncomingText } from './incomingText';
@@ -29,6 +29,7 @@ export function createPlatformServices(): Omit<Services, 'fetchNoRedirect' | 'bl
     shareImage,
     saveImage,
     deleteExportedImages,
+    deleteExpiredImages: async () => deleteExpiredImages(),
     playHaptic,
     getCurrentTime: () => new Date(),
     createId: randomUUID,

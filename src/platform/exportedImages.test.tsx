@@ -1,4 +1,4 @@
-import { deleteExportedImages, writeExportedImage } from './exportedImages';
+import { deleteExpiredImages, deleteExportedImages, writeExportedImage } from './exportedImages';
 
 const IMAGE = { fileName: 'qr-code.png', base64: 'iVBORw0KGgo=' };
 const MINUTE_MS = 60_000;
@@ -30,6 +30,15 @@ it.each([61, -61])('deletes an earlier export once the clock has moved %i minute
   writeExportedImage(IMAGE);
 
   expect(firstFile.exists).toBe(false);
+});
+
+it('deletes an expired export without waiting for the next one', () => {
+  const file = writeExportedImage(IMAGE);
+  jest.advanceTimersByTime(61 * MINUTE_MS);
+
+  deleteExpiredImages();
+
+  expect(file.exists).toBe(false);
 });
 
 it('deletes a recent export on request', async () => {

@@ -14,18 +14,22 @@ function getExportsDirectory(): Directory {
  * by its timestamp, so it cannot overwrite a file of the same name that is still being read.
  */
 export function writeExportedImage({ fileName, base64 }: PngImage): File {
-  const timestamp = Date.now();
-  const directory = new Directory(getExportsDirectory(), String(timestamp));
+  const directory = new Directory(getExportsDirectory(), String(Date.now()));
   directory.create({ intermediates: true, idempotent: true });
 
-  for (const entry of getExportsDirectory().list()) {
-    // The absolute value also expires exports made while the clock was ahead.
-    if (Math.abs(timestamp - Number(entry.name)) > RETENTION_MS) entry.delete();
-  }
+  deleteExpiredImages();
 
   const file = new File(directory, fileName);
   file.write(base64, { encoding: 'base64' });
   return file;
+}
+
+export function deleteExpiredImages(): void {
+  const directory = getExportsDirectory();
+  for (const entry of directory.exists ? directory.list() : []) {
+    // The absolute value also expires exports made while the clock was ahead.
+    if (Math.abs(Date.now() - Number(entry.name)) > RETENTION_MS) entry.delete();
+  }
 }
 
 export async function deleteExportedImages(): Promise<void> {

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,7 +13,8 @@ type BannerProps = { icon: LucideIcon; message: string; action?: ReactNode };
 /** A persistent notice, such as the offline state. */
 export function Banner({ icon, message, action }: BannerProps) {
   const styles = useStyles();
-  useAnnouncement(message);
+  // An inactive tab stays mounted.
+  useAnnouncement(useIsFocused() ? message : null);
   return (
     <View style={styles.banner}>
       <IconText icon={icon} iconSize={20} gap={10} color="onInverseSurface" style={styles.message}>

@@ -13,7 +13,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
       placeholder={label}
       role="searchbox"
       icon={Search}
-      hasBorder={false}
+      variant="search"
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="none"

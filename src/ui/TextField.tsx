@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputProps, useColorScheme, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { IconText } from './IconText';
@@ -21,7 +21,8 @@ export type TextFieldProps = TextInputProps & {
   icon?: LucideIcon;
   /** A control at the end of the field. */
   accessory?: ReactNode;
-  hasBorder?: boolean;
+  /** `search` is shorter, and has a border only in the dark scheme. */
+  variant?: 'form' | 'search';
   helpText?: string;
   errorMessage?: string | null;
 };
@@ -32,7 +33,7 @@ export function TextField({
   labelNote,
   icon,
   accessory,
-  hasBorder = true,
+  variant = 'form',
   helpText,
   errorMessage,
   style,
@@ -42,6 +43,7 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useStyles();
   const colors = useColors();
+  const hasBorder = useColorScheme() === 'dark' || variant === 'form';
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(errorMessage);
 
@@ -57,7 +59,7 @@ export function TextField({
           </Text>
         </View>
       )}
-      <View style={styles.field}>
+      <View style={[styles.field, variant === 'search' && styles.searchField]}>
         {hasBorder && (
           <View
             style={[
@@ -126,6 +128,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surface,
   },
+  searchField: { minHeight: SIZE.button },
   // The border is a separate layer so that a change in its width does not move the text.
   border: {
     position: 'absolute',

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ColorName } from './colors';
 import { IconButton } from './IconButton';
+import { navigateBack } from './navigation';
 import { useColors } from './theme';
 import { SIZE, SPACING } from './tokens';
 
@@ -20,12 +20,6 @@ export function TopBar({ background = 'transparent', children }: TopBarProps) {
       <View style={styles.row}>{children}</View>
     </View>
   );
-}
-
-/** Goes to the previous screen, or to the Check tab if this one was opened directly. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 export function BackButton({ color = 'textPrimary' }: { color?: ColorName }) {

@@ -17,3 +17,9 @@ it('loads the encoder when the first symbol is drawn, not before', async () => {
 
   expect(mockIsEncoderLoaded).toBe(true);
 });
+
+it('deletes the expired exported images at start-up', async () => {
+  const { services } = await renderApp();
+
+  expect(services.deleteExpiredImages).toHaveBeenCalledTimes(1);
+});

@@ -15,8 +15,6 @@ function createEmitter<Value = void>() {
   };
 }
 
-export type FakePhone = ReturnType<typeof createFakePhone>;
-
 /**
  * Fake Services and the controls that a test uses to change the phone's state. The database is
  * real SQLite and outlives the app, so rendering again with the same phone is a restart.
@@ -43,6 +41,7 @@ export function createFakePhone(overrides: Partial<Services> = {}) {
     shareImage: jest.fn(async () => undefined),
     saveImage: jest.fn(async () => 'saved' as const),
     deleteExportedImages: jest.fn(async () => undefined),
+    deleteExpiredImages: jest.fn(async () => undefined),
     playHaptic: jest.fn(),
     getCurrentTime: () => new Date(state.timeMs),
     createId: () => `id-${++idCount}`,

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useCallback } from 'react';
 
+import { navigateToTab } from '../../ui/navigation';
 import { useCheckStore } from '../stores';
 
 /** Returns a function that shows the Check tab with `text` in its field. It makes no request. */
@@ -9,8 +9,7 @@ export function usePrefillCheck(): (text: string) => void {
   return useCallback(
     (text) => {
       receiveText(text);
-      if (router.canDismiss()) router.dismissAll();
-      router.navigate('/');
+      navigateToTab('/');
     },
     [receiveText],
   );

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { MessageScreen } from '../../ui/MessageScreen';
-import { navigateBack } from '../../ui/TopBar';
+import { navigateBack } from '../../ui/navigation';
 import { useQrStore } from '../stores';
 import { QrDetail } from './detail/QrDetail';
 import type { QrCode } from './qrCode';

@@ -1,6 +1,6 @@
 import type { Database, Queries } from '../../database/database';
 import { getPublicContent, QR_TYPE_NAMES } from './content/describeQrCode';
-import { normalizeSearchText } from './content/normalizeSearchText';
+import { normalizeSearchText } from '../normalizeSearchText';
 import { removeUnsupportedCharacters } from './content/textLimits';
 import type { QrCode } from './qrCode';
 

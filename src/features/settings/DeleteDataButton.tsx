@@ -9,6 +9,7 @@ import { useServices } from '../../services';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { ConfirmationDialog } from '../../ui/ConfirmationDialog';
+import { formatNumber } from '../../ui/format';
 import { IconText } from '../../ui/IconText';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/tokens';
@@ -72,7 +73,7 @@ export function DeleteDataButton() {
             <IconText icon={icon} iconSize={18} iconColor="textSecondary" gap={10}>
               {label}
             </IconText>
-            <Text weight="semibold">{counts?.[countName].toLocaleString('en-GB')}</Text>
+            <Text weight="semibold">{counts && formatNumber(counts[countName])}</Text>
           </View>
         ))}
       >

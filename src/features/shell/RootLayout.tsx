@@ -18,6 +18,8 @@ export function RootLayout() {
   useEffect(() => stores.network.getState().start(), [stores]);
   useEffect(() => stores.blog.getState().start(), [stores]);
   useEffect(() => services.subscribeToIncomingText(prefillCheck), [services, prefillCheck]);
+  // An exported image can hold a password, so it must not wait for the next export to be deleted.
+  useEffect(() => void services.deleteExpiredImages(), [services]);
 
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>

@@ -14,15 +14,8 @@ export function createNetworkStore(services: Services) {
 
     start() {
       const setIsOnline = (isOnline: boolean) => set({ isOnline });
-      const refreshIsOnline = () => void services.getIsOnline().then(setIsOnline);
-      refreshIsOnline();
-      const unsubscribeFromNetwork = services.subscribeToIsOnline(setIsOnline);
-      // A suspended app receives no network events.
-      const unsubscribeFromForeground = services.subscribeToForeground(refreshIsOnline);
-      return () => {
-        unsubscribeFromNetwork();
-        unsubscribeFromForeground();
-      };
+      void services.getIsOnline().then(setIsOnline);
+      return services.subscribeToIsOnline(setIsOnline);
     },
   }));
 }

@@ -7,7 +7,7 @@ import {
   type HttpMethod,
 } from '../fetchNoRedirect';
 import type { ErrorCode } from '../types';
-import { removeFragment, type ParsedUrl } from '../url';
+import { getRequestUrl, type ParsedUrl } from '../url';
 import { getCookieHeaders, storeCookies } from './cookies';
 import { HOP_TIMEOUT_MS, TOTAL_TIMEOUT_MS } from './limits';
 import { runWithTimeout } from './runWithTimeout';
@@ -18,7 +18,7 @@ export type HttpSessionOptions = {
   signal?: AbortSignal;
 };
 
-export type RequestResult =
+type RequestResult =
   { response: FetchResponse; errorCode: null } | { response: null; errorCode: ErrorCode };
 
 /** Sends one request. All calls of one such function share the time limit of a hop. */
@@ -76,11 +76,4 @@ export function createHttpSession({ fetchNoRedirect, getIsOnline, signal }: Http
   }
 
   return { startHop };
-}
-
-/** The userinfo and the fragment never leave the device. */
-function getRequestUrl(url: ParsedUrl): string {
-  const href = removeFragment(url.href);
-  const pathIndex = href.indexOf('/', `${url.protocol}//`.length);
-  return url.origin + href.slice(pathIndex);
 }

@@ -1,19 +1,12 @@
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { useColors } from '../theme';
+import { IllustrationFrame } from './IllustrationFrame';
 
 export function EmptyBlogIllustration({ hasOfflineBadge = true }: { hasOfflineBadge?: boolean }) {
   const colors = useColors();
   return (
-    <Svg
-      aria-hidden
-      width="220"
-      height="140"
-      viewBox="0 0 220 140"
-      fill="none"
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    >
+    <IllustrationFrame>
       <Circle cx="110" cy="70" r="66" fill={colors.primaryContainer} />
       <Rect
         x="62"
@@ -53,6 +46,6 @@ export function EmptyBlogIllustration({ hasOfflineBadge = true }: { hasOfflineBa
           </G>
         </G>
       )}
-    </Svg>
+    </IllustrationFrame>
   );
 }

@@ -1,19 +1,12 @@
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 
 import { useColors } from '../theme';
+import { IllustrationFrame } from './IllustrationFrame';
 
 export function EmptyChecksIllustration() {
   const colors = useColors();
   return (
-    <Svg
-      aria-hidden
-      width="220"
-      height="140"
-      viewBox="0 0 220 140"
-      fill="none"
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    >
+    <IllustrationFrame>
       <Circle cx="152" cy="82" r="54" fill={colors.primaryContainer} />
       <Path
         d="M88 26h14a16 16 0 0 1 0 32H56a20 20 0 0 0 0 40h26"
@@ -64,6 +57,6 @@ export function EmptyChecksIllustration() {
         strokeWidth="3.5"
       />
       <Circle cx="152" cy="93" r="2.4" fill={colors.primary} />
-    </Svg>
+    </IllustrationFrame>
   );
 }

@@ -1,19 +1,12 @@
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 
 import { useColors } from '../theme';
+import { IllustrationFrame } from './IllustrationFrame';
 
 export function EmptyQrCodesIllustration() {
   const colors = useColors();
   return (
-    <Svg
-      aria-hidden
-      width="220"
-      height="140"
-      viewBox="0 0 220 140"
-      fill="none"
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    >
+    <IllustrationFrame>
       <Circle cx="110" cy="70" r="66" fill={colors.primaryContainer} />
       <Rect
         x="62"
@@ -46,6 +39,6 @@ export function EmptyQrCodesIllustration() {
         strokeWidth="4"
       />
       <Path d="M150 102v16m-8-8h16" stroke={colors.onPrimary} strokeWidth="3" />
-    </Svg>
+    </IllustrationFrame>
   );
 }

@@ -1,19 +1,12 @@
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, Path, Rect } from 'react-native-svg';
 
 import { useColors } from '../theme';
+import { IllustrationFrame } from './IllustrationFrame';
 
 export function NotFoundIllustration() {
   const colors = useColors();
   return (
-    <Svg
-      aria-hidden
-      width="220"
-      height="140"
-      viewBox="0 0 220 140"
-      fill="none"
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    >
+    <IllustrationFrame>
       <Circle cx="110" cy="70" r="66" fill={colors.primaryContainer} />
       <Rect
         x="42"
@@ -47,6 +40,6 @@ export function NotFoundIllustration() {
       />
       <Path d="M164 102l19 19" stroke={colors.primary} strokeWidth="7" />
       <Path d="M134 72l16 16m0-16l-16 16" stroke={colors.primary} strokeWidth="3.5" />
-    </Svg>
+    </IllustrationFrame>
   );
 }

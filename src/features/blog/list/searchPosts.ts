@@ -1,12 +1,7 @@
-import { normalizeSearchText } from '../../qr/content/normalizeSearchText';
+import { normalizeSearchText } from '../../normalizeSearchText';
 import type { BlogPost } from '../blogRepository';
 
 type SearchablePost = Pick<BlogPost, 'title' | 'summary' | 'tags'>;
-
-/** Also folds what keyboards type differently: curly quotes, and the hyphen of "Wi-Fi". */
-function foldText(text: string): string {
-  return normalizeSearchText(text).replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/-/g, '');
-}
 
 /**
  * Returns a function that finds the posts whose title, summary and tags contain every word of a
@@ -17,11 +12,11 @@ export function createPostSearch<Post extends SearchablePost>(posts: Post[]) {
   let entries: { post: Post; text: string }[] | undefined;
 
   return function searchPosts(query: string): Post[] {
-    const words = foldText(query).match(/\S+/g);
+    const words = normalizeSearchText(query).match(/\S+/g);
     if (!words) return posts;
     entries ??= posts.map((post) => ({
       post,
-      text: foldText([post.title, post.summary, ...post.tags].join(' ')),
+      text: normalizeSearchText([post.title, post.summary, ...post.tags].join(' ')),
     }));
     return entries
       .filter(({ text }) => words.every((word) => text.includes(word)))

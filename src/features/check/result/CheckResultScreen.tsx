@@ -8,7 +8,7 @@ import { MessageScreen } from '../../../ui/MessageScreen';
 import { Screen } from '../../../ui/Screen';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { SPACING } from '../../../ui/tokens';
-import { navigateBack } from '../../../ui/TopBar';
+import { navigateBack } from '../../../ui/navigation';
 import { useScrollFade } from '../../../ui/useScrollFade';
 import { useCheckStore, useHistoryStore } from '../../stores';
 import { HopTimeline } from '../route/HopTimeline';

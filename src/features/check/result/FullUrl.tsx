@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { formatNumber } from '../../../ui/format';
 import { splitUrlForDisplay } from '../../../ui/splitUrlForDisplay';
 import { TextButton } from '../../../ui/TextButton';
 import { UrlText } from '../../../ui/UrlText';
@@ -16,9 +17,7 @@ export function FullUrl({ url }: { url: string }) {
     <View>
       <UrlText url={isExpanded ? url : `${url.slice(0, -excessLength)}…`} />
       <TextButton
-        label={
-          isExpanded ? 'Show less' : `Show all ${url.length.toLocaleString('en-GB')} characters`
-        }
+        label={isExpanded ? 'Show less' : `Show all ${formatNumber(url.length)} characters`}
         onPress={() => setIsExpanded(!isExpanded)}
       />
     </View>

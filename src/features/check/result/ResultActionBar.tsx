@@ -1,7 +1,7 @@
 import type { LinkCheck } from '../../../link/types';
 import { ActionBar } from '../../../ui/ActionBar';
 import { Button } from '../../../ui/Button';
-import { navigateBack } from '../../../ui/TopBar';
+import { navigateBack } from '../../../ui/navigation';
 import { useCopyCleanLink } from '../useCopyCleanLink';
 import { isWebLink } from '../verdict';
 import { OpenInBrowserButton } from './OpenInBrowserButton';

@@ -4,7 +4,7 @@ import { requireUrl } from '../../../link/url';
 import { findDowngradingHops } from '../../../link/warnings/findDowngradingHops';
 import { unwrapUrl } from '../../../link/wrappers/unwrapUrl';
 
-export type HopKind = 'redirect' | 'wrapper' | 'pending' | 'destination' | 'failed' | 'blocked';
+type HopKind = 'redirect' | 'wrapper' | 'pending' | 'destination' | 'failed' | 'blocked';
 
 export type HopDescription = {
   hop: Hop;

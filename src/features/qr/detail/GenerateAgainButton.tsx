@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useRef, useState } from 'react';
 
 import { Button } from '../../../ui/Button';
 import { ConfirmationDialog } from '../../../ui/ConfirmationDialog';
+import { navigateToTab } from '../../../ui/navigation';
 import { useQrStore } from '../../stores';
 import { QR_TYPE_NAMES } from '../content/describeQrCode';
 import { hasOtherInput } from '../form/qrForm';
@@ -18,8 +18,7 @@ export function GenerateAgainButton({ payload }: { payload: QrPayload }) {
 
   function openForm() {
     fillForm(payload);
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate('/qr');
+    navigateToTab('/qr');
   }
 
   function closeDialog(shouldReplace: boolean) {

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { pressButton } from './support/actions';
+import { pressButton } from './actions';
 
 /** What a user enters in the QR form. */
 export type QrInput =
