@@ -5,7 +5,6 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 const ES_MODULE_PACKAGES = [
   '@exodus/bytes',
   '@open-draft',
-  'content-disposition',
   'dom-serializer',
   'domelementtype',
   'domhandler',

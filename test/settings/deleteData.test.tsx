@@ -2,7 +2,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createPost, createTestBlogSource, holdResponses } from '../blog/postFixtures';
 import { pullToRefresh, SYNC_INTERVAL_MS } from '../blog/renderBlog';
@@ -56,7 +56,7 @@ describe('acceptance check 12: every list is empty after the deletion', () => {
 
     await deleteAllData();
     phone.advanceClock(SYNC_INTERVAL_MS);
-    phone.bringToForeground();
+    act(() => phone.bringToForeground());
     await advanceTimers();
 
     await expectEmptyLists();
