@@ -87,6 +87,7 @@ export const QR_SCENES: Scenes = {
   },
   async 'qr-saved-list'(page) {
     await openList(page, SAMPLE_CODES);
+    await page.getByText('Book club sign-up').waitFor();
     await scrollBy(page, 1000);
   },
   'qr-detail': (page) => openDetail(page, MENU),

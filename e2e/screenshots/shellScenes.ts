@@ -1,4 +1,4 @@
-import { pasteText, pressButton } from '../support/actions';
+import { pressButton } from '../support/actions';
 import { openWithHistory } from './checkScenes';
 import type { Scenes } from './scene';
 
@@ -23,7 +23,7 @@ export const SHELL_SCENES: Scenes = {
   },
   async 'error-render'(page) {
     await page.goto('/');
-    await pasteText(page, 'go.example');
+    await page.getByLabel('Link to check').fill('go.example');
     // The live route formats its redirect count while it renders.
     await page.evaluate('Number.prototype.toLocaleString = undefined');
     await pressButton(page, 'Check');

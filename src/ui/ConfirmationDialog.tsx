@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './Icon';
 import { Overlay, type OverlayProps } from './Overlay';
+import { useIsShortScreen } from './screenSize';
 import { Text } from './Text';
 import { createStylesHook } from './theme';
 import { RADIUS, SIZE, SPACING } from './tokens';
@@ -27,6 +28,7 @@ export function ConfirmationDialog({
   ...overlayProps
 }: ConfirmationDialogProps) {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   const insets = useSafeAreaInsets();
   return (
     <Overlay {...overlayProps}>
@@ -39,9 +41,11 @@ export function ConfirmationDialog({
           style={styles.dialog}
           contentContainerStyle={styles.content}
         >
-          <View style={styles.iconCircle}>
-            <Icon icon={icon} color="danger" size={26} />
-          </View>
+          {!isShortScreen && (
+            <View style={styles.iconCircle}>
+              <Icon icon={icon} color="danger" size={26} />
+            </View>
+          )}
           <Text variant="headline" role="heading">
             {title}
           </Text>

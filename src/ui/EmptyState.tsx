@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsShortScreen } from './screenSize';
 import { Text } from './Text';
 import { SPACING } from './tokens';
 
@@ -14,9 +15,10 @@ type EmptyStateProps = {
 
 /** Fills the remaining height of its parent and centres its content there. */
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.container}>
-      {illustration}
+      {!isShortScreen && illustration}
       <Text variant="title" role="heading" style={styles.title}>
         {title}
       </Text>

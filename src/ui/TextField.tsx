@@ -79,6 +79,7 @@ export function TextField({
           style={[
             VARIANT_STYLES.field,
             styles.input,
+            !inputProps.multiline && styles.singleLineInput,
             !accessory && styles.inputWithoutAccessory,
             style,
           ]}
@@ -153,6 +154,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: 0,
     color: colors.textPrimary,
   },
+  // iOS draws the text of a single-line input off centre if it has a line height.
+  singleLineInput: { lineHeight: undefined },
   inputWithoutAccessory: { marginEnd: 10 },
   error: { paddingHorizontal: 15, marginTop: SPACING.xs },
   helpText: { paddingHorizontal: SPACING.xs },

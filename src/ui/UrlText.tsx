@@ -5,6 +5,8 @@ import { shortenFromFront, splitUrlForDisplay } from './splitUrlForDisplay';
 import { Text, type TextProps, TextSpan } from './Text';
 import { URL_STYLE } from './typography';
 
+const ZERO_WIDTH_SPACE = '\u200b';
+const MAX_ONE_LINE_HOST_LENGTH = 20;
 const MAX_HOST_PREFIX_LENGTH = 32;
 const MAX_LINE_PREFIX_LENGTH = 16;
 /** More than fits on one line of any phone; it spares measuring a path of 4,000 characters. */
@@ -46,9 +48,12 @@ export function UrlText({ url, ...textProps }: UrlTextProps) {
 export function HostText({ url, ...textProps }: UrlTextProps) {
   const { prefix, domain } = splitUrlForDisplay(url);
   const subdomains = prefix.slice(prefix.lastIndexOf('@') + 1);
+  // A host that wraps should break before its domain, not inside it.
+  const canWrap = subdomains !== '' && subdomains.length + domain.length > MAX_ONE_LINE_HOST_LENGTH;
   return (
     <Text {...textProps} color="textSecondary" style={[URL_STYLE, styles.wrapping]}>
       {shortenFromFront(subdomains, MAX_HOST_PREFIX_LENGTH)}
+      {canWrap && ZERO_WIDTH_SPACE}
       <TextSpan color="textPrimary" weight="bold">
         {domain}
       </TextSpan>

@@ -47,6 +47,14 @@ it('checks the only link in a message', async () => {
   expect(screen.getByText('Tips')).toBeOnTheScreen();
 });
 
+it('names the site of the only link in a message', async () => {
+  await renderWithRoutes({});
+
+  await typeLink(`Have a look (${TIPS_URL}).`);
+
+  expect(screen.getByText('This message has one link, on tips.example.')).toBeOnTheScreen();
+});
+
 describe('a message with several links', () => {
   async function pasteMessage() {
     const { phone } = await renderWithRoutes({ 'https://second.example/b': createPage('Second') });

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import { checkLink } from '../../link/checkLink';
-import { parseLinkInput } from '../../link/input/parseLinkInput';
+import { type LinkInput, parseLinkInput } from '../../link/input/parseLinkInput';
 import type { AllowableWarningCode, Hop, LinkCheck } from '../../link/types';
 import type { Services } from '../../services';
 import type { HistoryStore } from './historyStore';
@@ -13,7 +13,7 @@ export type CheckOptions = {
 
 type CheckData = {
   inputText: string;
-  parsedInput: ReturnType<typeof parseLinkInput>;
+  parsedInput: LinkInput;
   isLinkPickerVisible: boolean;
   /** The hops of the check in progress, or null if none is running. */
   liveHops: Hop[] | null;

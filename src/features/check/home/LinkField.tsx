@@ -1,8 +1,10 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Link from 'lucide-react-native/icons/link';
 
+import type { LinkInput } from '../../../link/input/parseLinkInput';
 import { useServices } from '../../../services';
 import { ClearButton } from '../../../ui/ClearButton';
+import { splitUrlForDisplay } from '../../../ui/splitUrlForDisplay';
 import { TextButton } from '../../../ui/TextButton';
 import { TextField } from '../../../ui/TextField';
 import { createStylesHook } from '../../../ui/theme';
@@ -48,13 +50,16 @@ export function LinkField({ isEditable, onSubmit }: LinkFieldProps) {
       style={[URL_STYLE, styles.input]}
       accessory={isEditable && accessory}
       errorMessage={parsedInput.kind === 'invalid' ? parsedInput.message : null}
-      helpText={
-        parsedInput.kind === 'multiple'
-          ? `This message has ${parsedInput.links.length} links.`
-          : undefined
-      }
+      helpText={describeMessage(inputText, parsedInput)}
     />
   );
+}
+
+/** Says what was found in `text` if it is a message and not only a link. */
+function describeMessage(text: string, input: LinkInput): string | undefined {
+  if (input.kind === 'multiple') return `This message has ${input.links.length} links.`;
+  if (input.kind !== 'valid' || !/\s/.test(text.trim())) return undefined;
+  return `This message has one link, on ${splitUrlForDisplay(input.url).domain}.`;
 }
 
 function PasteButton() {

@@ -9,7 +9,7 @@ import { TextButton } from '../../../ui/TextButton';
 import { useColors } from '../../../ui/theme';
 import { SPACING } from '../../../ui/tokens';
 import { BackButton, TopBar } from '../../../ui/TopBar';
-import { useIsNarrowScreen } from '../../../ui/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../../../ui/screenSize';
 import { getVerdict, VERDICT_APPEARANCES } from '../verdict';
 import { FadingBrandColor } from './FadingBrandColor';
 import { useRecheck } from './useRecheck';

@@ -8,7 +8,7 @@ import { splitUrlForDisplay } from '../../../ui/splitUrlForDisplay';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/tokens';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
-import { useIsNarrowScreen } from '../../../ui/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../../../ui/screenSize';
 import { getLastUrl, getVerdict, VERDICT_APPEARANCES } from '../verdict';
 import { FadingBrandColor } from './FadingBrandColor';
 

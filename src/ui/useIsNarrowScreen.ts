@@ -1,5 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-export function useIsNarrowScreen(): boolean {
-  return useWindowDimensions().width < 360;
-}
