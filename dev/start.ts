@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import path from 'node:path';
 
 import Fastify from 'fastify';
@@ -46,10 +46,12 @@ async function startFakeBlog(port: number): Promise<void> {
 
 function startRealBlog(port: number): void {
   const serverDirectory = path.join(PROJECT_DIRECTORY, 'server');
-  execFileSync(process.execPath, ['--import=tsx', 'src/commands/publish.ts'], {
+  const { status } = spawnSync(process.execPath, ['--import=tsx', 'src/commands/publish.ts'], {
     cwd: serverDirectory,
     stdio: 'inherit',
   });
+  // The command has already printed the cause.
+  if (status !== 0) process.exit(1);
   startChildProcess(['--import=tsx', 'src/commands/start.ts'], serverDirectory, {
     HOST: BLOG_HOST,
     PORT: String(port),
