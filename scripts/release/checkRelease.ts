@@ -9,7 +9,7 @@ import { checkBundles } from './checkBundles';
 import { checkIosProject } from './checkIosProject';
 import { prebuildNativeProjects } from './nativeProjects';
 
-async function main(): Promise<void> {
+async function checkRelease(): Promise<void> {
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'release-check-'));
   try {
     const prebuildDirectory = path.join(temporaryDirectory, 'prebuild');
@@ -22,7 +22,7 @@ async function main(): Promise<void> {
   }
 }
 
-main().catch((error: Error) => {
+checkRelease().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });

@@ -23,7 +23,7 @@ afterAll(async () => {
   await schema?.drop();
 });
 
-function publish(posts) {
+function publishToSchema(posts) {
   return runWithClient(schema.databaseUrl, (client) => publishPosts(client, posts));
 }
 
@@ -38,8 +38,8 @@ async function getIdsAfter(cursor) {
 }
 
 it('reports the added, updated and removed ids', async () => {
-  await publish([first, second]);
-  expect(await publish([editedFirst, createPost('third')])).toEqual({
+  await publishToSchema([first, second]);
+  expect(await publishToSchema([editedFirst, createPost('third')])).toEqual({
     addedIds: ['third'],
     updatedIds: ['first'],
     removedIds: ['second'],
@@ -48,17 +48,17 @@ it('reports the added, updated and removed ids', async () => {
 
 it('stores text with quotes, backslashes and emoji unchanged', async () => {
   const post = { ...first, title: `It's "100%" \\ 🔗`, tags: ['a,b', '{c}', 'null'] };
-  await publish([post]);
+  await publishToSchema([post]);
   expect(await getPosts(pool, null)).toEqual([{ ...post, updatedAt: expect.any(String) }]);
 });
 
 it('changes nothing if a later statement fails', async () => {
-  await publish([first, second]);
+  await publishToSchema([first, second]);
   const postsBefore = await getPosts(pool, null);
   await pool.query("CREATE TABLE pins AS SELECT 'second' AS id");
   await pool.query('ALTER TABLE pins ADD FOREIGN KEY (id) REFERENCES posts');
 
-  await expect(publish([editedFirst])).rejects.toThrow('foreign key');
+  await expect(publishToSchema([editedFirst])).rejects.toThrow('foreign key');
 
   await pool.query('DROP TABLE pins');
   expect(await getPosts(pool, null)).toEqual(postsBefore);
@@ -66,9 +66,9 @@ it('changes nothing if a later statement fails', async () => {
 
 describe('the cursor', () => {
   it('returns nothing after an identical publish', async () => {
-    await publish([first, second]);
+    await publishToSchema([first, second]);
     const cursor = await getCursor();
-    await publish([first, second]);
+    await publishToSchema([first, second]);
     expect(await getIdsAfter(cursor)).toEqual([]);
   });
 
@@ -79,30 +79,30 @@ describe('the cursor', () => {
     { tags: ['other'] },
     { publishedAt: '2019-01-01T00:00:00.000Z' },
   ])('returns only the post with the edit %j', async (edit) => {
-    await publish([first, second]);
+    await publishToSchema([first, second]);
     const cursor = await getCursor();
-    await publish([{ ...first, ...edit }, second]);
+    await publishToSchema([{ ...first, ...edit }, second]);
     expect(await getIdsAfter(cursor)).toEqual(['first']);
   });
 
   it('returns a post that was removed and then restored', async () => {
-    await publish([first, second]);
+    await publishToSchema([first, second]);
     const cursor = await getCursor();
-    await publish([first]);
-    await publish([first, second]);
+    await publishToSchema([first]);
+    await publishToSchema([first, second]);
     expect(await getIdsAfter(cursor)).toEqual(['second']);
   });
 
   it('returns an edit made after the database clock was set back', async () => {
-    await publish([first, second]);
+    await publishToSchema([first, second]);
     await pool.query("UPDATE posts SET edited_at = edited_at + interval '1 hour'");
     const cursor = await getCursor();
-    await publish([editedFirst, second]);
+    await publishToSchema([editedFirst, second]);
     expect(await getIdsAfter(cursor)).toEqual(['first']);
   });
 
   it('cannot pass an edit that is not committed yet', async () => {
-    await publish([first]);
+    await publishToSchema([first]);
     let postsReadBeforeCommit;
 
     await runWithClient(schema.databaseUrl, (client) => {
@@ -124,19 +124,19 @@ describe('a scheduled post', () => {
   const scheduled = createPost('scheduled', { publishedAt: '2999-01-01T00:00:00.000Z' });
 
   it('is in neither list before its date', async () => {
-    await publish([first, scheduled]);
+    await publishToSchema([first, scheduled]);
     expect([await getIdsAfter(null), await getPostIds(pool)]).toEqual([['first'], ['first']]);
   });
 
   it('does not move other edits to its date', async () => {
-    await publish([first, scheduled]);
-    await publish([editedFirst, scheduled]);
+    await publishToSchema([first, scheduled]);
+    await publishToSchema([editedFirst, scheduled]);
     expect((await getCursor()).getTime()).toBeLessThan(Date.parse(scheduled.publishedAt));
   });
 
   it('reaches a phone that synced a later edit while it was hidden', async () => {
-    await publish([first, scheduled]);
-    await publish([editedFirst, scheduled]);
+    await publishToSchema([first, scheduled]);
+    await publishToSchema([editedFirst, scheduled]);
     const cursor = await getCursor();
 
     // Moving every stored time back is equivalent to waiting until the post is due.

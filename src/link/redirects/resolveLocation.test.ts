@@ -1,7 +1,7 @@
 import { requireUrl } from '../url';
 import { resolveLocation } from './resolveLocation';
 
-function resolve(url: string, location: string[], status = 302): string | null {
+function resolveHref(url: string, location: string[], status = 302): string | null {
   const response = {
     status,
     headers: { location },
@@ -18,7 +18,7 @@ it.each([
   ['/p?x=a+b%26c', 'https://example.org/p?x=a+b%26c'],
   ['market://details?id=a', 'market://details?id=a'],
 ])('resolves %s', (location, expectedUrl) => {
-  expect(resolve('https://example.org/dir/a', [location])).toBe(expectedUrl);
+  expect(resolveHref('https://example.org/dir/a', [location])).toBe(expectedUrl);
 });
 
 it.each([
@@ -27,20 +27,20 @@ it.each([
   ['/b#', 'https://example.org/b#'],
   ['tel:5550100', 'tel:5550100'],
 ])('from a URL with a fragment, resolves %s to %s', (location, expectedUrl) => {
-  expect(resolve('https://example.org/a#top', [location])).toBe(expectedUrl);
+  expect(resolveHref('https://example.org/a#top', [location])).toBe(expectedUrl);
 });
 
 it('accepts a repeated Location', () => {
-  expect(resolve('https://example.org/a', ['/b', '/b'])).toBe('https://example.org/b');
+  expect(resolveHref('https://example.org/a', ['/b', '/b'])).toBe('https://example.org/b');
 });
 
 it.each([[[]], [[' ']], [['https://']], [['http://[oops']], [['/b', '/c']]])(
   'returns null for the Location lines %j',
   (location) => {
-    expect(resolve('https://example.org/a', location)).toBeNull();
+    expect(resolveHref('https://example.org/a', location)).toBeNull();
   },
 );
 
 it('ignores the Location of a 201', () => {
-  expect(resolve('https://example.org/a', ['/b'], 201)).toBeNull();
+  expect(resolveHref('https://example.org/a', ['/b'], 201)).toBeNull();
 });

@@ -15,16 +15,16 @@ export async function runWithTimeout<Result>(
     rejectEarly = reject;
   });
 
-  function interrupt(error: FetchError): void {
+  function interruptTask(error: FetchError): void {
     rejectEarly(error);
     taskController.abort();
   }
-  const cancel = () => interrupt(createCancelledError());
+  const cancel = () => interruptTask(createCancelledError());
 
   if (signal?.aborted) throw createCancelledError();
   signal?.addEventListener('abort', cancel);
   const timer = setTimeout(() => {
-    interrupt(new FetchError('TIMEOUT', `The task did not settle within ${timeoutMs} ms.`));
+    interruptTask(new FetchError('TIMEOUT', `The task did not settle within ${timeoutMs} ms.`));
   }, timeoutMs);
   try {
     return await Promise.race([interruption, task(taskController.signal)]);
