@@ -1,6 +1,7 @@
 import { SAMPLE_LINKS } from '../dev/fixtures/sampleLinks';
 import { RELAY_PATH } from '../dev/preview/relayProtocol';
 import { checkUrl, openTab, pressButton } from './support/actions';
+import { generateCode } from './support/qrActions';
 import { startPreview } from './support/startPreview';
 
 /** The preview's own page, scripts, fonts and WebAssembly, which a phone has in its bundle. */
@@ -20,9 +21,7 @@ async function useEveryFeature(page) {
   await pressButton(page, 'Back');
 
   await openTab(page, 'QR');
-  await page.getByRole('radio', { name: 'Password code' }).click();
-  await page.getByLabel('Password', { exact: true }).fill('secret-password');
-  await pressButton(page, 'Generate');
+  await generateCode(page, { password: 'secret-password' });
   await pressButton(page, 'Back');
 
   await openTab(page, 'Blog');

@@ -38,6 +38,11 @@ export function splitWebUrl(url: string): RawUrl | null {
   };
 }
 
+/** Returns true if the serialised `url` is http or https. */
+export function isWebLink(url: string): boolean {
+  return splitWebUrl(url) !== null;
+}
+
 /** Splits on "&", because URLSearchParams would re-encode the pairs when they are joined again. */
 export function splitQuery(search: string): QueryPair[] {
   if (search === '') return [];

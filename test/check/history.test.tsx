@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as swipeToDelete from '../../src/ui/SwipeToDelete';
+import { failWrites } from '../support/failWrites';
 import { createPage } from '../support/fakeFetch';
 import { advanceTimers, pressButton, renderApp, restartApp } from '../support/renderApp';
 import { checkUrl, getHistoryUrls, renderWithRoutes, saveChecks, typeLink } from './checkActions';
@@ -15,12 +16,6 @@ async function renderWithTwoChecks() {
   });
   await saveChecks([FIRST_URL, SECOND_URL]);
   return phone;
-}
-
-function rejectWrites(phone, operation) {
-  return phone.connection.execAsync(`
-    CREATE TRIGGER reject_write BEFORE ${operation} ON link_checks
-    BEGIN SELECT RAISE(ABORT, 'simulated failure'); END`);
 }
 
 it('keeps the checks across a restart', async () => {
@@ -60,7 +55,8 @@ it('deletes a row with its accessibility action', async () => {
 });
 
 it('keeps a row and says so when deleting it fails', async () => {
-  await rejectWrites(await renderWithTwoChecks(), 'DELETE');
+  const phone = await renderWithTwoChecks();
+  await failWrites(phone.connection, 'link_checks', 'DELETE');
 
   await pressButton(/^Delete first/);
   await advanceTimers(300);
@@ -82,7 +78,8 @@ it.each([
 });
 
 it('shows a result that could not be saved, with a notice', async () => {
-  await rejectWrites(await renderWithTwoChecks(), 'INSERT');
+  const phone = await renderWithTwoChecks();
+  await failWrites(phone.connection, 'link_checks', 'INSERT');
 
   await checkUrl(FIRST_URL);
 

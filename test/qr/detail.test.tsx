@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePhone } from '../support/fakePhone';
 import { advanceTimers, pressButton, renderApp, restartApp, typeText } from '../support/renderApp';
-import { failWrites } from './failWrites';
+import { failWrites } from '../support/failWrites';
 import {
   generatePassword,
   generateText,
@@ -59,7 +59,7 @@ describe('label', () => {
   });
 
   it('reports a failed save and keeps the text', async () => {
-    await failWrites(phone.connection, 'UPDATE');
+    await failWrites(phone.connection, 'qr_codes', 'UPDATE');
 
     await typeText('Label', 'Greeting');
 
@@ -68,7 +68,7 @@ describe('label', () => {
   });
 
   it('retries a failed save when the field loses focus', async () => {
-    const allowWrites = await failWrites(phone.connection, 'UPDATE');
+    const allowWrites = await failWrites(phone.connection, 'qr_codes', 'UPDATE');
     await typeText('Label', 'Greeting');
     await allowWrites();
 
@@ -98,7 +98,7 @@ describe('Delete', () => {
   });
 
   it('stays on the screen when it fails', async () => {
-    await failWrites(phone.connection, 'DELETE');
+    await failWrites(phone.connection, 'qr_codes', 'DELETE');
 
     await pressButton('Delete');
 

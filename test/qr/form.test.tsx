@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTimers, pressButton, typeText } from '../support/renderApp';
-import { failWrites } from './failWrites';
+import { failWrites } from '../support/failWrites';
 import {
   generatePassword,
   generateText,
@@ -65,7 +65,7 @@ describe('Generate', () => {
   });
 
   it('reports a failed save and keeps the text', async () => {
-    await failWrites(phone.connection, 'INSERT');
+    await failWrites(phone.connection, 'qr_codes', 'INSERT');
 
     await generateText('hello');
 

@@ -10,7 +10,7 @@ import {
   restartApp,
   typeText,
 } from '../support/renderApp';
-import { failWrites } from './failWrites';
+import { failWrites } from '../support/failWrites';
 import { insertCodes } from './insertCodes';
 import {
   generatePassword,
@@ -140,7 +140,7 @@ describe('deleting a row', () => {
 
   it('can be undone again after Undo fails', async () => {
     await deleteFirstRow();
-    const allowWrites = await failWrites(phone.connection, 'INSERT');
+    const allowWrites = await failWrites(phone.connection, 'qr_codes', 'INSERT');
     await pressButton('Undo');
     await allowWrites();
 
@@ -150,7 +150,7 @@ describe('deleting a row', () => {
   });
 
   it('reports a failure and keeps the row', async () => {
-    await failWrites(phone.connection, 'DELETE');
+    await failWrites(phone.connection, 'qr_codes', 'DELETE');
 
     await deleteFirstRow();
 

@@ -8,6 +8,7 @@ import { createPost, createTestBlogSource, holdResponses } from '../blog/postFix
 import { pullToRefresh, SYNC_INTERVAL_MS } from '../blog/renderBlog';
 import { checkUrl, getHistoryUrls, renderWithRoutes, saveChecks } from '../check/checkActions';
 import { generatePassword } from '../qr/qrActions';
+import { failWrites } from '../support/failWrites';
 import { createPage } from '../support/fakeFetch';
 import { advanceTimers, openTab, pressButton, restartApp } from '../support/renderApp';
 import { createSqliteConnection } from '../support/sqliteConnection';
@@ -117,9 +118,7 @@ it('deletes the exported images', async () => {
 
 it('keeps all data and says so when the deletion fails halfway', async () => {
   const { phone } = await renderWithData();
-  await phone.connection.execAsync(`
-    CREATE TRIGGER reject_delete BEFORE DELETE ON blog_posts
-    BEGIN SELECT RAISE(ABORT, 'simulated failure'); END`);
+  await failWrites(phone.connection, 'blog_posts', 'DELETE');
 
   await deleteAllData();
 

@@ -1,5 +1,7 @@
 import { createPost, createTestBlogSource } from '../../../test/blog/postFixtures';
-import { openTestDatabase } from '../../../test/support/sqliteConnection';
+import { failWrites } from '../../../test/support/failWrites';
+import { createSqliteConnection } from '../../../test/support/sqliteConnection';
+import { openDatabase } from '../../database/openDatabase';
 import { getPostIds, getPosts, getSyncState, savePostAsRead } from './blogRepository';
 import { isSyncDue, syncPosts } from './syncPosts';
 
@@ -9,6 +11,7 @@ const first = createPost('first');
 const second = createPost('second');
 const editedFirst = { ...first, title: 'Edited', updatedAt: LATER };
 
+let connection;
 let database;
 let source;
 
@@ -17,7 +20,8 @@ function runSync(signal = new AbortController().signal) {
 }
 
 beforeEach(async () => {
-  database = await openTestDatabase();
+  connection = createSqliteConnection();
+  database = await openDatabase(connection);
   source = createTestBlogSource([first, second]);
   await runSync();
 });
@@ -152,9 +156,7 @@ describe('a failure', () => {
     source.posts = [first];
     await runSync();
     source.posts = [editedFirst];
-    await database.runScript(`
-      CREATE TRIGGER fail_delete BEFORE DELETE ON blog_posts
-      BEGIN SELECT RAISE(ABORT, 'disk full'); END`);
+    await failWrites(connection, 'blog_posts', 'DELETE');
     await expectOnlyLastErrorToChange('disk full');
   });
 

@@ -1,12 +1,14 @@
-import { openTestDatabase } from '../../../test/support/sqliteConnection';
+import { failWrites } from '../../../test/support/failWrites';
+import { createSqliteConnection, openTestDatabase } from '../../../test/support/sqliteConnection';
+import { openDatabase } from '../../database/openDatabase';
 import { getChecks, insertCheck } from './checkRepository';
 
 function createCheck(index, createdAt = '2026-03-12T12:00:00.000Z') {
   return { id: `id-${index}`, inputUrl: `https://site.example/${index}`, createdAt };
 }
 
-async function openFullHistory() {
-  const database = await openTestDatabase();
+async function openFullHistory(connection = createSqliteConnection()) {
+  const database = await openDatabase(connection);
   for (let index = 0; index < 10; index++) await insertCheck(database, createCheck(index));
   return database;
 }
@@ -21,11 +23,10 @@ it('keeps a new check after the clock has been set back', async () => {
 });
 
 it('leaves the history whole when a save fails after its insert', async () => {
-  const database = await openFullHistory();
+  const connection = createSqliteConnection();
+  const database = await openFullHistory(connection);
   const expectedChecks = await getChecks(database);
-  await database.runScript(`
-    CREATE TRIGGER reject_delete BEFORE DELETE ON link_checks
-    BEGIN SELECT RAISE(ABORT, 'simulated failure'); END`);
+  await failWrites(connection, 'link_checks', 'DELETE', 'simulated failure');
 
   await expect(insertCheck(database, createCheck(10))).rejects.toThrow('simulated failure');
 

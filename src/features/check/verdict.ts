@@ -63,8 +63,3 @@ export function getVerdict({ safetyLevel, status }: LinkCheck): Verdict {
 export function getLastUrl({ finalUrl, hops, inputUrl }: LinkCheck): string {
   return finalUrl ?? hops.at(-1)?.url ?? inputUrl;
 }
-
-/** Only a web link may be opened, copied or shared. `url` is serialised, so its scheme is lower case. */
-export function isWebLink(url: string): boolean {
-  return url.startsWith('https:') || url.startsWith('http:');
-}

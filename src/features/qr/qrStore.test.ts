@@ -1,5 +1,5 @@
 import { createTestStore } from '../../../test/qr/createTestStore';
-import { failWrites } from '../../../test/qr/failWrites';
+import { failWrites } from '../../../test/support/failWrites';
 import { EMPTY_FORM } from './form/qrForm';
 
 let store;
@@ -121,7 +121,7 @@ describe('a write that fails halfway', () => {
   ])('leaves the earlier data whole for %s', async (_description, statement, runWrite) => {
     const code = await saveLabelledText('hello', 'Greeting');
     const expectedRows = await store.getStoredRows();
-    await failWrites(store.connection, statement);
+    await failWrites(store.connection, 'qr_codes', statement);
 
     await expect(runWrite(code)).rejects.toThrow('disk full');
 

@@ -1,4 +1,4 @@
-import { splitQuery, splitWebUrl } from '../rawUrl';
+import { isWebLink, splitQuery, splitWebUrl } from '../rawUrl';
 import { findWrapperRule, unwrapUrl } from '../wrappers/unwrapUrl';
 import { hasSignature } from './hasSignature';
 import { removeTrackers } from './removeTrackers';
@@ -38,7 +38,7 @@ function getInnermostWebUrl(url: string): string {
   let currentUrl = url;
   for (let depth = 0; depth <= MAX_WRAPPER_DEPTH; depth++) {
     const targetUrl = unwrapUrl(currentUrl)?.targetUrl;
-    if (targetUrl === undefined || !splitWebUrl(targetUrl)) return currentUrl;
+    if (targetUrl === undefined || !isWebLink(targetUrl)) return currentUrl;
     currentUrl = targetUrl;
   }
   return url;

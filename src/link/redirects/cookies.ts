@@ -7,7 +7,7 @@ import type { ParsedUrl } from '../url';
 const COOKIE_SEPARATOR = /, (?=[^\s=;,]+=)/;
 
 // Browsers accept 4,096 bytes (RFC 6265, section 6.1). A control character could inject a request
-// header, and OkHttp rejects a header that is not ASCII.
+// header, and the grammar in section 4.1.1 allows only ASCII.
 const ACCEPTED_COOKIE = /^[\x20-\x7e]{1,4096}$/;
 
 const MAX_COOKIES_PER_RESPONSE = 100;

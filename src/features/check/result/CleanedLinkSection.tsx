@@ -2,6 +2,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Share from 'lucide-react-native/icons/share';
 import { StyleSheet, View } from 'react-native';
 
+import { isWebLink } from '../../../link/rawUrl';
 import type { LinkCheck } from '../../../link/types';
 import { useServices } from '../../../services';
 import { Card } from '../../../ui/Card';
@@ -14,7 +15,6 @@ import { SPACING } from '../../../ui/tokens';
 import { useMakeQrCode } from '../../qr/useMakeQrCode';
 import { useToastStore } from '../../stores';
 import { ParameterChips } from '../ParameterChips';
-import { isWebLink } from '../verdict';
 import { FullUrl } from './FullUrl';
 
 export function CleanedLinkSection({ check }: { check: LinkCheck }) {

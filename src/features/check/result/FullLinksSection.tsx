@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { StyleSheet, View } from 'react-native';
 
 import { cleanUrl } from '../../../link/cleaning/cleanUrl';
+import { isWebLink } from '../../../link/rawUrl';
 import type { LinkCheck } from '../../../link/types';
 import { Card } from '../../../ui/Card';
 import { Divider } from '../../../ui/Divider';
@@ -12,7 +13,6 @@ import { SPACING } from '../../../ui/tokens';
 import { useCopyText } from '../../shell/useCopyText';
 import { useSettingsStore } from '../../stores';
 import { useCopyCleanLink } from '../useCopyCleanLink';
-import { isWebLink } from '../verdict';
 import { FullUrl } from './FullUrl';
 
 export function FullLinksSection({ check }: { check: LinkCheck }) {

@@ -1,9 +1,9 @@
+import { isWebLink } from '../../../link/rawUrl';
 import type { LinkCheck } from '../../../link/types';
 import { ActionBar } from '../../../ui/ActionBar';
 import { Button } from '../../../ui/Button';
 import { navigateBack } from '../../../ui/navigation';
 import { useCopyCleanLink } from '../useCopyCleanLink';
-import { isWebLink } from '../verdict';
 import { OpenInBrowserButton } from './OpenInBrowserButton';
 import { useRecheck } from './useRecheck';
 
